@@ -1,21 +1,25 @@
-import { spawn, type SpawnOptions } from "node:child_process";
+import { type ChildProcess, spawn, type SpawnOptions } from "node:child_process";
 import { once } from "node:events";
 import path from "node:path";
 
 export const ROOT_DIRECTORY = path.resolve(__dirname, "..");
 
+/** Stops Expo's CLI from contacting its servers. */
+export const OFFLINE_EXPO_VARIABLES = { EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" };
+
 /** A failure that its message fully explains, so it is printed without a stack trace. */
 export class CommandError extends Error {}
 
-/** Runs a program on this terminal, and rejects unless it exits with code 0. */
-export async function runCommand(command: string, args: string[], options: SpawnOptions = {}): Promise<void> {
-  const child = spawn(command, args, { cwd: ROOT_DIRECTORY, stdio: "inherit", ...options });
+export async function waitForSuccess(child: ChildProcess): Promise<void> {
   await once(child, "exit");
   if (child.exitCode !== 0) {
-    throw new CommandError(
-      `${[command, ...args].join(" ")} exited with ${child.exitCode ?? child.signalCode}`,
-    );
+    throw new CommandError(`${child.spawnargs.join(" ")} exited with ${child.exitCode ?? child.signalCode}`);
   }
+}
+
+/** Runs a program on this terminal, and rejects unless it exits with code 0. */
+export function runCommand(command: string, args: string[], options: SpawnOptions = {}): Promise<void> {
+  return waitForSuccess(spawn(command, args, { cwd: ROOT_DIRECTORY, stdio: "inherit", ...options }));
 }
 
 export function runScript(main: (args: string[]) => Promise<void>): void {

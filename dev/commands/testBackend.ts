@@ -1,0 +1,9 @@
+import { runProcess } from "@/dev/launcher/childProcesses";
+import { runWithShutdown } from "@/dev/launcher/ShutdownStack";
+import { prepareBackend, startBackend } from "@/dev/launcher/startBackend";
+
+runWithShutdown(async (shutdown, jestArgs) => {
+  await prepareBackend();
+  await startBackend(shutdown);
+  await runProcess(shutdown, ["jest", "--maxWorkers=2", ...jestArgs, "--selectProjects", "backend"]);
+});
