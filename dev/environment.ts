@@ -9,7 +9,7 @@ export function readPorts(): Ports {
 
 /** The address at which the app reaches the services: loopback, unless `npm run dev` got --lan. */
 export function readPublicHost(): string {
-  return process.env.EXPO_PUBLIC_DEV_HOST ?? LOOPBACK_HOST;
+  return process.env.DEV_PUBLIC_HOST ?? LOOPBACK_HOST;
 }
 
 export function getLoopbackUrl(service: keyof Ports): string {

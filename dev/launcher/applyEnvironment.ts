@@ -9,8 +9,7 @@ export function applyEnvironment(network: Network): void {
   const ports = readPorts();
   Object.assign(process.env, {
     ...OFFLINE_EXPO_VARIABLES,
-    EXPO_PUBLIC_DEV_HOST: network.publicHost,
-    EXPO_PUBLIC_PORT_OFFSET: process.env.PORT_OFFSET ?? "0",
+    DEV_PUBLIC_HOST: network.publicHost,
     GCLOUD_PROJECT: PROJECT_ID,
     FIREBASE_AUTH_EMULATOR_HOST: `${LOOPBACK_HOST}:${ports.auth}`,
     FIRESTORE_EMULATOR_HOST: `${LOOPBACK_HOST}:${ports.firestore}`,
