@@ -1,0 +1,112 @@
+import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
+import type { ReactElement, Ref } from "react";
+import { ActivityIndicator, RefreshControl, StyleSheet, View } from "react-native";
+
+import { Banner } from "@/components/ui/Banner";
+import { ErrorState } from "@/components/ui/ErrorState";
+import { SkeletonRows } from "@/components/ui/SkeletonRows";
+import { colors, layout, spacing } from "@/constants/designTokens";
+
+type ListProps<Item> = Pick<
+  FlashListProps<Item>,
+  "getItemType" | "extraData" | "onScroll" | "maintainVisibleContentPosition" | "onStartReached"
+> & {
+  items: readonly Item[];
+  renderItem: (item: Item, index: number) => ReactElement | null;
+  getKey: (item: Item) => string;
+  emptyState: ReactElement;
+  /** Scrolls with the rows and stays visible in every state. */
+  header?: ReactElement | null;
+  hasGaps?: boolean;
+  /** The first page is loading: `skeleton` is shown while `items` is empty. */
+  isLoading?: boolean;
+  skeleton?: ReactElement;
+  /** Fills the list while `items` is empty; otherwise it follows the last row and suspends paging. */
+  errorMessage?: string | null;
+  onRetry: () => void;
+  onRefresh?: () => void;
+  isRefreshing?: boolean;
+  /** Pass it only while another page exists. */
+  onLoadMore?: () => void;
+  isLoadingMore?: boolean;
+  ref?: Ref<FlashListRef<Item>>;
+};
+
+function ListGap() {
+  return <View style={styles.gap} />;
+}
+
+/** Fills a Screen or Sheet that has `isScrollable={false}`. */
+export function List<Item>({
+  items,
+  renderItem,
+  getKey,
+  emptyState,
+  header,
+  hasGaps = true,
+  isLoading,
+  skeleton = <SkeletonRows />,
+  errorMessage,
+  onRetry,
+  onRefresh,
+  isRefreshing = false,
+  onLoadMore,
+  isLoadingMore,
+  ...listProps
+}: ListProps<Item>) {
+  function renderPlaceholder() {
+    if (isLoading) return skeleton;
+    if (errorMessage) return <ErrorState message={errorMessage} onRetry={onRetry} />;
+    return emptyState;
+  }
+
+  function renderFooter() {
+    if (items.length === 0) return null;
+    if (isLoadingMore) return <ActivityIndicator aria-label="Loading more" color={colors.accent} />;
+    if (errorMessage)
+      return <Banner message={errorMessage} action={{ label: "Try again", onPress: onRetry }} />;
+    return null;
+  }
+
+  return (
+    <View style={styles.container}>
+      <FlashList
+        {...listProps}
+        data={items}
+        keyExtractor={getKey}
+        renderItem={({ item, index }) => renderItem(item, index)}
+        ItemSeparatorComponent={hasGaps ? ListGap : undefined}
+        ListHeaderComponent={header}
+        ListHeaderComponentStyle={styles.header}
+        ListEmptyComponent={renderPlaceholder()}
+        ListFooterComponent={renderFooter()}
+        ListFooterComponentStyle={styles.footer}
+        onEndReached={isLoading || isLoadingMore || errorMessage ? undefined : onLoadMore}
+        onEndReachedThreshold={1}
+        refreshControl={
+          onRefresh && (
+            <RefreshControl
+              refreshing={isRefreshing}
+              onRefresh={onRefresh}
+              tintColor={colors.accent}
+              colors={[colors.accent]}
+              progressBackgroundColor={colors.raised}
+            />
+          )
+        }
+        indicatorStyle="white"
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The list extends over the parent's side padding, which puts the scroll indicator at the screen's edge.
+  container: { flex: 1, marginHorizontal: -layout.screenPadding },
+  content: { paddingHorizontal: layout.screenPadding, paddingBottom: spacing.lg },
+  header: { paddingBottom: layout.cardGap },
+  footer: { paddingTop: layout.cardGap },
+  gap: { height: layout.cardGap },
+});

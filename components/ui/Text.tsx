@@ -1,0 +1,30 @@
+import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from "react-native";
+
+import { MAX_FONT_SCALE, textVariants, tones, type TextVariant, type Tone } from "@/constants/designTokens";
+
+type TextProps = NativeTextProps & {
+  variant?: TextVariant;
+  tone?: Tone;
+  align?: "left" | "center" | "right";
+  /** Takes the remaining width of a Row. */
+  isFlexible?: boolean;
+};
+
+export function Text({ variant = "body", tone = "default", align, isFlexible, style, ...props }: TextProps) {
+  return (
+    <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      {...props}
+      style={[
+        textVariants[variant],
+        { color: tones[tone], textAlign: align },
+        isFlexible && styles.flexible,
+        style,
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  flexible: { flex: 1 },
+});
