@@ -1,0 +1,5 @@
+import type { FirebaseClients } from "./firebaseClients";
+
+export function createAvatarsApi(_firebase: FirebaseClients) {
+  return {};
+}

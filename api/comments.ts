@@ -1,0 +1,5 @@
+import type { FirebaseClients } from "./firebaseClients";
+
+export function createCommentsApi(_firebase: FirebaseClients) {
+  return {};
+}

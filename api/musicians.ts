@@ -1,0 +1,5 @@
+import type { FirebaseClients } from "./firebaseClients";
+
+export function createMusiciansApi(_firebase: FirebaseClients) {
+  return {};
+}

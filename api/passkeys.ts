@@ -1,0 +1,5 @@
+import type { FirebaseClients } from "./firebaseClients";
+
+export function createPasskeysApi(_firebase: FirebaseClients) {
+  return {};
+}

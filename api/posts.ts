@@ -1,0 +1,5 @@
+import type { FirebaseClients } from "./firebaseClients";
+
+export function createPostsApi(_firebase: FirebaseClients) {
+  return {};
+}

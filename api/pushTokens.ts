@@ -1,0 +1,5 @@
+import type { FirebaseClients } from "./firebaseClients";
+
+export function createPushTokensApi(_firebase: FirebaseClients) {
+  return {};
+}

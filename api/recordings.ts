@@ -1,0 +1,5 @@
+import type { FirebaseClients } from "./firebaseClients";
+
+export function createRecordingsApi(_firebase: FirebaseClients) {
+  return {};
+}

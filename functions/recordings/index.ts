@@ -1,0 +1,5 @@
+import type { FunctionDependencies } from "../shared/dependencies";
+
+export function createRecordingFunctions(_dependencies: FunctionDependencies) {
+  return {};
+}
