@@ -69,6 +69,7 @@ module.exports = {
     {
       ...createNodeProject("backend", ["functions", "rules"]),
       globalSetup: "<rootDir>/__tests__/support/jest/requireEmulators.js",
+      setupFilesAfterEnv: ["<rootDir>/__tests__/support/jest/closeResources.ts"],
     },
   ],
 };

@@ -4,10 +4,16 @@ import { runWithShutdown } from "@/dev/launcher/ShutdownStack";
 import { prepareBackend, startBackend } from "@/dev/launcher/startBackend";
 import { startWebPreview } from "@/dev/launcher/webPreview";
 
-runWithShutdown(async (shutdown, playwrightArgs) => {
+runWithShutdown(async (shutdown, [project, ...playwrightArgs]) => {
   findChromium();
   await prepareBackend();
   console.log("Starting the emulators and exporting the browser preview...");
   await Promise.all([startBackend(shutdown), startWebPreview(shutdown)]);
-  await runProcess(shutdown, ["playwright", "test", ...playwrightArgs]);
+  await runProcess(shutdown, [
+    "playwright",
+    "test",
+    ...playwrightArgs,
+    "--config=__tests__",
+    `--project=${project}`,
+  ]);
 });

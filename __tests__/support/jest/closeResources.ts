@@ -1,0 +1,3 @@
+import { openResources } from "@/__tests__/support/cleanup";
+
+afterAll(() => openResources.closeAll());
