@@ -9,6 +9,7 @@ import {
 } from "firebase/firestore";
 import type { z } from "zod";
 
+import { getErrorReason } from "@/types/appError";
 import type { Unsubscribe } from "@/types/common";
 import type { Observer } from "@/types/observer";
 
@@ -32,6 +33,19 @@ export async function fetchDocument<Value>(
   schema: z.ZodType<Value>,
 ): Promise<Value | null> {
   return parseOptionalDocument(await awaitRequest(getDocFromServer(reference)), schema);
+}
+
+/** Null for a document that the rules hide, as for one that does not exist. */
+export async function fetchVisibleDocument<Value>(
+  reference: DocumentReference,
+  schema: z.ZodType<Value>,
+): Promise<Value | null> {
+  try {
+    return await fetchDocument(reference, schema);
+  } catch (error) {
+    if (getErrorReason(error) === "permissionDenied") return null;
+    throw error;
+  }
 }
 
 export async function fetchDocuments<Value>(query: Query, schema: z.ZodType<Value>): Promise<Value[]> {
@@ -58,18 +72,26 @@ function createSnapshotObserver<Snapshot extends DocumentSnapshot | QuerySnapsho
   };
 }
 
+/** Reports the document once the server has accepted any local write to it. */
 export function subscribeToDocument<Value>(
   reference: DocumentReference,
   schema: z.ZodType<Value>,
   observer: Observer<Value | null>,
 ): Unsubscribe {
+  const { next, error } = createSnapshotObserver(observer, (snapshot: DocumentSnapshot) =>
+    parseOptionalDocument(snapshot, schema),
+  );
   return onSnapshot(
     reference,
     LISTEN_OPTIONS,
-    createSnapshotObserver(observer, (snapshot: DocumentSnapshot) => parseOptionalDocument(snapshot, schema)),
+    (snapshot) => {
+      if (!snapshot.metadata.hasPendingWrites) next(snapshot);
+    },
+    error,
   );
 }
 
+/** Reports the query's results, including local writes that the server has not acknowledged yet. */
 export function subscribeToQuery<Value>(
   query: Query,
   schema: z.ZodType<Value>,

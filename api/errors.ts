@@ -20,10 +20,17 @@ const REASONS_BY_CODE: Record<string, ErrorReason> = {
 
 const callableErrorSchema = z.object({ details: z.object({ reason: errorReasonSchema }) });
 
+// The functions SDK reports a request that never reached the server as "internal", with HTTP status 0.
+const UNREACHABLE_FUNCTION_MESSAGE = "internal [0]";
+
+function getSdkReason(error: FirebaseError): ErrorReason | undefined {
+  return error.message === UNREACHABLE_FUNCTION_MESSAGE ? "offline" : REASONS_BY_CODE[error.code];
+}
+
 export function toAppError(error: unknown): AppError {
   if (error instanceof AppError) return error;
   const serverReason = callableErrorSchema.safeParse(error).data?.details.reason;
-  const sdkReason = error instanceof FirebaseError ? REASONS_BY_CODE[error.code] : undefined;
+  const sdkReason = error instanceof FirebaseError ? getSdkReason(error) : undefined;
   return new AppError(serverReason ?? sdkReason ?? "unknown", String(error), { cause: error });
 }
 

@@ -4,6 +4,8 @@ import {
   disableNetwork,
   doc,
   enableNetwork,
+  limit,
+  orderBy,
   query,
   setDoc,
   where,
@@ -16,6 +18,7 @@ import type { Observer } from "@/types/observer";
 import type { PendingWrite } from "@/types/pendingWrite";
 import { type Piece, pieceSchema, type PieceStats, pieceStatsSchema } from "@/types/piece";
 import { type Profile, profileSchema } from "@/types/profile";
+import { type Recording, recordingSchema } from "@/types/recording";
 import { type Session, sessionSchema } from "@/types/session";
 import { type Settings, settingsSchema } from "@/types/settings";
 import { type UserStats, userStatsSchema, yearlyTotalsSchema } from "@/types/userStats";
@@ -89,6 +92,17 @@ export function createUserDataApi({ firestore }: FirebaseClients) {
 
     subscribeToPieces: (uid: string, observer: Observer<Piece[]>) =>
       subscribeToQuery(collection(firestore, "users", uid, "pieces"), pieceSchema, observer),
+
+    subscribeToRecordings: (uid: string, maxCount: number, observer: Observer<Recording[]>) =>
+      subscribeToQuery(
+        query(
+          collection(firestore, "users", uid, "recordings"),
+          orderBy("createdAt", "desc"),
+          limit(maxCount),
+        ),
+        recordingSchema,
+        observer,
+      ),
 
     subscribeToPieceStats: (uid: string, observer: Observer<PieceStats[]>) =>
       subscribeToQuery(collection(firestore, "users", uid, "pieceStats"), pieceStatsSchema, observer),

@@ -1,0 +1,4 @@
+
+    match /users/{uid}/recordings/{recordingId} {
+      allow read: if isOwner(uid);
+    }

@@ -1,4 +1,4 @@
-import type { FunctionDependencies } from "../shared/dependencies";
+import type { FunctionDependencies } from "@/functions/shared/dependencies";
 
 export function createModerationFunctions(_dependencies: FunctionDependencies) {
   return {};

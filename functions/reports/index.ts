@@ -1,4 +1,4 @@
-import type { FunctionDependencies } from "../shared/dependencies";
+import type { FunctionDependencies } from "@/functions/shared/dependencies";
 
 export function createReportFunctions(_dependencies: FunctionDependencies) {
   return {};

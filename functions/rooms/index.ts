@@ -1,5 +1,5 @@
-import type { FunctionDependencies } from "../shared/dependencies";
-import type { Job } from "../shared/job";
+import type { FunctionDependencies } from "@/functions/shared/dependencies";
+import type { Job } from "@/functions/shared/job";
 
 export function createRoomFunctions(_dependencies: FunctionDependencies) {
   return {};

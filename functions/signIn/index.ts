@@ -1,4 +1,4 @@
-import type { FunctionDependencies } from "../shared/dependencies";
+import type { FunctionDependencies } from "@/functions/shared/dependencies";
 
 export function createSignInFunctions(_dependencies: FunctionDependencies) {
   return {};

@@ -1,0 +1,2 @@
+export { TabsLayout as default } from "@/components/navigation/TabsLayout";
+export { RouteErrorBoundary as ErrorBoundary } from "@/components/ui/RouteErrorBoundary";

@@ -1,0 +1,2 @@
+export { RootLayout as default } from "@/components/navigation/RootLayout";
+export { RouteErrorBoundary as ErrorBoundary } from "@/components/ui/RouteErrorBoundary";

@@ -1,0 +1,4 @@
+import { colors } from "@/constants/designTokens";
+
+/** Screens draw their own headers. */
+export const STACK_OPTIONS = { headerShown: false, contentStyle: { backgroundColor: colors.background } };

@@ -1,0 +1,55 @@
+import { browserLocalPersistence, connectAuthEmulator } from "firebase/auth";
+import { connectFirestoreEmulator } from "firebase/firestore";
+import { connectFunctionsEmulator } from "firebase/functions";
+import { connectStorageEmulator } from "firebase/storage";
+import { Platform } from "react-native";
+
+import { createAuthPersistence } from "@/api/authPersistence";
+import { createApi } from "@/api/createApi";
+import { createFirebaseClients } from "@/api/firebaseClients";
+import { getDevServer } from "@/dev/devServer";
+import { browserTimePicker } from "@/dev/fakes/browserTimePicker";
+import { createBrowserAudioDevice } from "@/dev/fakes/createBrowserAudioDevice";
+import { createBrowserRecordingDevice } from "@/dev/fakes/createBrowserRecordingDevice";
+import { createDevPasskeyClient } from "@/dev/fakes/createDevPasskeyClient";
+import { FakePushGateway } from "@/dev/fakes/FakePushGateway";
+import { browserConnectivity, browserKeepAwake, browserSharing } from "@/dev/fakes/browserAdapters";
+import { PROJECT_ID, STORAGE_BUCKET } from "@/dev/project";
+import { createDevice, type Device } from "@/device/createDevice";
+import { registerApp } from "@/registerApp";
+
+const isBrowser = Platform.OS === "web";
+
+/** Replaces the adapters that have no web support. */
+function createBrowserDevice(phoneDevice: Device): Device {
+  const audio = createBrowserAudioDevice();
+  return {
+    ...phoneDevice,
+    audio,
+    connectivity: browserConnectivity,
+    keepAwake: browserKeepAwake,
+    recording: createBrowserRecordingDevice(audio),
+    sharing: browserSharing,
+    timePicker: browserTimePicker,
+    openSettings: async () => console.info("A phone opens the app's system settings here."),
+  };
+}
+
+const phoneDevice = createDevice({ pushGateway: new FakePushGateway(), passkeys: createDevPasskeyClient() });
+
+const { host, ports } = getDevServer();
+const firebase = createFirebaseClients(
+  { projectId: PROJECT_ID, apiKey: PROJECT_ID, storageBucket: STORAGE_BUCKET },
+  isBrowser ? browserLocalPersistence : createAuthPersistence(phoneDevice.storage),
+);
+connectAuthEmulator(firebase.auth, `http://${host}:${ports.auth}`, { disableWarnings: true });
+connectFirestoreEmulator(firebase.firestore, host, ports.firestore);
+connectFunctionsEmulator(firebase.functions, host, ports.functions);
+connectStorageEmulator(firebase.storage, host, ports.storage);
+
+registerApp({
+  api: createApi(firebase),
+  device: isBrowser ? createBrowserDevice(phoneDevice) : phoneDevice,
+  clock: { getNow: () => new Date() },
+  supportEmail: "support@example.test",
+});

@@ -1,0 +1,3 @@
+import type { TimePicker } from "@/device/timePicker";
+
+export const browserTimePicker: TimePicker = {};

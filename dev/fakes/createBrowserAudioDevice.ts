@@ -1,0 +1,5 @@
+import type { AudioDevice } from "@/device/audio/createAudioDevice";
+
+export function createBrowserAudioDevice(): AudioDevice {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { PasskeyClient } from "@/device/passkeyClient";
+
+export function createDevPasskeyClient(): PasskeyClient {
+  return {};
+}

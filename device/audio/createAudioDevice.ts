@@ -1,0 +1,5 @@
+export function createAudioDevice() {
+  return {};
+}
+
+export type AudioDevice = ReturnType<typeof createAudioDevice>;

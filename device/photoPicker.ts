@@ -1,0 +1,3 @@
+export const photoPicker = {};
+
+export type PhotoPicker = typeof photoPicker;

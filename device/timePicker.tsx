@@ -1,0 +1,3 @@
+export const timePicker = {};
+
+export type TimePicker = typeof timePicker;

@@ -1,0 +1,50 @@
+import type { Services } from "@/stores/services";
+
+import { createConnectionStore } from "./connectionStore";
+import { createMessageStore } from "./messages/createMessageStore";
+import { createPracticeLog } from "./practiceLog/createPracticeLog";
+import { createQueryClient } from "./queryClient";
+import { createRecordingStore } from "./recordings/createRecordingStore";
+import { createRoomStore } from "./room/createRoomStore";
+import { createSocialStore } from "./social/createSocialStore";
+import { createSparkStore } from "./spark/createSparkStore";
+import type { StoreContext } from "./storeContext";
+import { createTimerStore } from "./timer/createTimerStore";
+import { createToolStores } from "./tools/createToolStores";
+import { createUserScope } from "./userScope";
+
+/** Loads the state of one signed-in user from the phone's storage. It does not wait for the network. */
+export async function createStores(services: Services, uid: string) {
+  const scope = createUserScope(services, uid);
+  const connection = createConnectionStore(scope);
+  const practiceLog = await createPracticeLog(scope, connection);
+  const context: StoreContext = { ...scope, connection, practiceLog };
+  const timer = await createTimerStore(context);
+  const timerContext = { ...context, timer };
+
+  const [tools, spark, recordings, social, room, messages] = await Promise.all([
+    createToolStores(timerContext),
+    createSparkStore(timerContext),
+    createRecordingStore(context),
+    createSocialStore(context),
+    createRoomStore(timerContext),
+    createMessageStore(context),
+  ]);
+
+  return {
+    uid,
+    connection,
+    practiceLog,
+    timer,
+    tools,
+    spark,
+    recordings,
+    social,
+    room,
+    messages,
+    queryClient: createQueryClient(context),
+    dispose: scope.dispose,
+  };
+}
+
+export type Stores = Awaited<ReturnType<typeof createStores>>;

@@ -1,0 +1,108 @@
+import { applyWrites } from "@/domain/overlay";
+import { addPieceTotals } from "@/domain/pieceTotals";
+import { sumSecondsByDate } from "@/domain/practiceSummary";
+import { getEarlierTotals, type PracticeTotals } from "@/domain/practiceTotals";
+import { EMPTY_USER_STATS } from "@/types/userStats";
+
+import { createDerivedStore } from "@/stores/readonlyStore";
+import type { ServerCache } from "./serverCache";
+import type { SyncQueue } from "./syncQueue";
+
+/** Precedes every session's date. */
+const EPOCH_DATE = "1970-01-01";
+
+export type LoadStatus = "loading" | "needsOnboarding" | "ready";
+
+/** What screens show: the cached server state overlaid with the sync queue. Each view is a store. */
+export function createPracticeViews(cache: ServerCache, syncQueue: SyncQueue) {
+  function getPendingWrites() {
+    return syncQueue.getState().pendingWrites;
+  }
+
+  const profile = createDerivedStore([cache.profileEntry], () => cache.profileEntry.getState().profile);
+
+  const stats = createDerivedStore([cache.stats], () => cache.stats.getState() ?? EMPTY_USER_STATS);
+
+  const settings = createDerivedStore(
+    [cache.settings, syncQueue],
+    () =>
+      getPendingWrites().find((write) => write.collection === "settings")?.record ??
+      cache.settings.getState(),
+  );
+
+  const recentStartDate = createDerivedStore(
+    [cache.sessionWindow],
+    () => cache.sessionWindow.getState().startDate ?? EPOCH_DATE,
+  );
+
+  const sessions = createDerivedStore([cache.sessionWindow, syncQueue], () =>
+    applyWrites(
+      cache.sessionWindow.getState().sessions,
+      getPendingWrites().filter((write) => write.collection === "sessions"),
+    )
+      .filter((session) => session.localDate >= recentStartDate.getState())
+      .sort((first, second) => second.startedAt - first.startedAt),
+  );
+
+  const pieces = createDerivedStore([cache.pieces, cache.pieceStats, sessions, syncQueue], () =>
+    addPieceTotals(
+      applyWrites(
+        cache.pieces.getState(),
+        getPendingWrites().filter((write) => write.collection === "pieces"),
+      ),
+      cache.pieceStats.getState(),
+      sessions.getState(),
+    ),
+  );
+
+  const recordings = createDerivedStore([cache.recordings, syncQueue], () =>
+    [
+      ...applyWrites(
+        cache.recordings.getState(),
+        getPendingWrites().filter((write) => write.collection === "recordings"),
+      ),
+    ].sort((first, second) => second.createdAt - first.createdAt),
+  );
+
+  const earlierTotals = createDerivedStore([cache.dailyTotals, recentStartDate], () =>
+    getEarlierTotals(cache.dailyTotals.getState() ?? {}, recentStartDate.getState()),
+  );
+
+  const totals = createDerivedStore<PracticeTotals>([earlierTotals, sessions], () => ({
+    earlier: earlierTotals.getState(),
+    recentSecondsByDate: sumSecondsByDate(sessions.getState()),
+  }));
+
+  const loadStatus = createDerivedStore<LoadStatus>(
+    [cache.profileEntry, settings, cache.dailyTotals, cache.sessionWindow],
+    () => {
+      if (!cache.profileEntry.getState().isLoaded) return "loading";
+      if (profile.getState() === null) return "needsOnboarding";
+      const requiredValues = [
+        settings.getState(),
+        cache.dailyTotals.getState(),
+        cache.sessionWindow.getState().startDate,
+      ];
+      return requiredValues.includes(null) ? "loading" : "ready";
+    },
+  );
+
+  return {
+    loadStatus,
+    /** Null until `loadStatus` is "ready". */
+    profile,
+    /** Null until `loadStatus` is "ready". */
+    settings,
+    /** The server's record of badges and community counts. */
+    stats,
+    /** The first date that `sessions` covers. Older sessions are paged from the server. */
+    recentStartDate,
+    /** The newest first. */
+    sessions,
+    /** The most recently used first. */
+    pieces,
+    /** The newest first. */
+    recordings,
+    totals,
+  };
+}
