@@ -14,7 +14,7 @@ import { createBrowserRecordingDevice } from "@/dev/fakes/createBrowserRecording
 import { createDevPasskeyClient } from "@/dev/fakes/createDevPasskeyClient";
 import { FakePushGateway } from "@/dev/fakes/FakePushGateway";
 import { browserConnectivity, browserKeepAwake, browserSharing } from "@/dev/fakes/browserAdapters";
-import { PROJECT_ID, STORAGE_BUCKET } from "@/dev/project";
+import { FIREBASE_OPTIONS } from "@/dev/project";
 import { createDevice, type Device } from "@/device/createDevice";
 import { registerApp } from "@/registerApp";
 
@@ -39,7 +39,7 @@ const phoneDevice = createDevice({ pushGateway: new FakePushGateway(), passkeys:
 
 const { host, ports } = getDevServer();
 const firebase = createFirebaseClients(
-  { projectId: PROJECT_ID, apiKey: PROJECT_ID, storageBucket: STORAGE_BUCKET },
+  FIREBASE_OPTIONS,
   isBrowser ? browserLocalPersistence : createAuthPersistence(phoneDevice.storage),
 );
 connectAuthEmulator(firebase.auth, `http://${host}:${ports.auth}`, { disableWarnings: true });
