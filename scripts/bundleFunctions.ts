@@ -1,7 +1,8 @@
-import type { BuildOptions } from "esbuild";
+import { build, type BuildOptions } from "esbuild";
 import { mkdir, readFile, rm, writeFile } from "node:fs/promises";
 import path from "node:path";
 
+import { assertOnlyProductionSources } from "./releaseChecks";
 import { ROOT_DIRECTORY } from "./runCommand";
 
 /** Left out of the bundle: Cloud Functions installs them from the generated package.json. */
@@ -38,4 +39,14 @@ export async function createFunctionsPackage(outputDirectory: string): Promise<v
   await rm(outputDirectory, { recursive: true, force: true });
   await mkdir(outputDirectory, { recursive: true });
   await writeFile(path.join(outputDirectory, "package.json"), JSON.stringify(manifest, null, 2));
+}
+
+/** Builds the directory that firebase.json deploys, and returns the bundle's path. */
+export async function buildProductionFunctions(): Promise<string> {
+  const outputDirectory = path.join(ROOT_DIRECTORY, "dist", "functions");
+  const options = getFunctionsBuildOptions("functions/index.ts", outputDirectory);
+  await createFunctionsPackage(outputDirectory);
+  const { metafile } = await build(options);
+  assertOnlyProductionSources("functions", Object.keys(metafile.inputs));
+  return options.outfile;
 }

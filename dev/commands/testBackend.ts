@@ -1,3 +1,4 @@
+import { checkIndexes } from "@/dev/launcher/checkIndexes";
 import { runProcess } from "@/dev/launcher/childProcesses";
 import { runWithShutdown } from "@/dev/launcher/ShutdownStack";
 import { prepareBackend, startBackend } from "@/dev/launcher/startBackend";
@@ -6,4 +7,5 @@ runWithShutdown(async (shutdown, jestArgs) => {
   await prepareBackend();
   await startBackend(shutdown);
   await runProcess(shutdown, ["jest", "--maxWorkers=2", ...jestArgs, "--selectProjects", "backend"]);
+  await checkIndexes();
 });

@@ -1,3 +1,4 @@
+import { checkIndexes } from "@/dev/launcher/checkIndexes";
 import { runProcess } from "@/dev/launcher/childProcesses";
 import { findChromium } from "@/dev/launcher/prerequisites";
 import { runWithShutdown } from "@/dev/launcher/ShutdownStack";
@@ -16,4 +17,5 @@ runWithShutdown(async (shutdown, [project, ...playwrightArgs]) => {
     "--config=__tests__",
     `--project=${project}`,
   ]);
+  await checkIndexes();
 });

@@ -1,4 +1,4 @@
-// Each mock is the one that its library publishes.
+// The libraries publish these mocks themselves.
 require("react-native-gesture-handler/jestSetup");
 
 jest.mock("@react-native-async-storage/async-storage", () =>
@@ -19,3 +19,14 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 400, height: 900 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 100, height: 100 }),
 }));
+
+// iOS calls onDismiss once a Modal has closed. React Native's mock never does, and sheets and dialogs wait for it.
+jest.mock("react-native/Libraries/Modal/Modal", () => {
+  const { default: Modal } = jest.requireActual("@react-native/jest-preset/jest/mocks/Modal");
+  class DismissingModal extends Modal {
+    componentDidUpdate(previousProps) {
+      if (previousProps.visible && !this.props.visible) this.props.onDismiss?.();
+    }
+  }
+  return { __esModule: true, default: DismissingModal };
+});
