@@ -83,6 +83,7 @@ export const controlSizes = {
   header: 52,
   liveDot: 13,
   countBadge: 18,
+  messageMaxWidth: 288,
   dialogMaxWidth: 340,
 } as const;
 

@@ -8,12 +8,14 @@ import { ROOT_DIRECTORY } from "@/scripts/runCommand";
 
 const ASSETS_DIRECTORY = path.join(ROOT_DIRECTORY, "assets");
 const GLOW = `radial-gradient(90% 70% at 50% 0, ${colors.featuredBorder}, transparent) ${colors.background}`;
+// A launcher shows the icon at about 60 points, where the fermata needs more of the disc.
+const LARGE_FERMATA = "#fermata { transform: scale(1.4) translateY(-3px) }";
 
 /** `logoScale` is the disc's diameter as a fraction of `size`. */
 const ICONS = [
-  { fileName: "icon.png", size: 1024, logoScale: 0.82, css: `body { background: ${GLOW} }` },
+  { fileName: "icon.png", size: 1024, logoScale: 0.82, css: `${LARGE_FERMATA} body { background: ${GLOW} }` },
   // Android's masks keep only the central 66 of 108 dp.
-  { fileName: "adaptive-icon.png", size: 1024, logoScale: 0.58, css: "" },
+  { fileName: "adaptive-icon.png", size: 1024, logoScale: 0.58, css: LARGE_FERMATA },
   { fileName: "splash-icon.png", size: 1024, logoScale: 0.76, css: "" },
   // Android uses only the alpha channel of a notification icon.
   {

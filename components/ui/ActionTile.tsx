@@ -1,10 +1,13 @@
 import type { LucideIcon } from "lucide-react-native";
-import { StyleSheet } from "react-native";
+import { StyleSheet, useWindowDimensions } from "react-native";
 
 import { Card } from "@/components/ui/Card";
 import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
 import { radii } from "@/constants/designTokens";
+
+/** Below this window width, "Metronome" at 12 points does not fit a row of four tiles. */
+const NARROW_WINDOW_WIDTH = 360;
 
 type ActionTileProps = {
   icon: LucideIcon;
@@ -25,6 +28,8 @@ export function ActionTile({
   isSelected,
   "aria-label": ariaLabel = label,
 }: ActionTileProps) {
+  const { width } = useWindowDimensions();
+
   return (
     <Card
       role={isSelected === undefined ? "button" : "radio"}
@@ -38,7 +43,7 @@ export function ActionTile({
     >
       <Icon icon={icon} tone={isSelected === false ? "muted" : "accent"} />
       <Text
-        variant="captionStrong"
+        variant={width < NARROW_WINDOW_WIDTH ? "tab" : "captionStrong"}
         tone={isActive ? "accent" : "default"}
         numberOfLines={1}
         adjustsFontSizeToFit

@@ -93,7 +93,6 @@ export function Button({
           variant={isSmall ? "supportingStrong" : variant === "secondary" ? "bodyStrong" : "button"}
           tone={contentTone}
           align="center"
-          style={styles.label}
         >
           {label}
         </HeadlessButton.Text>
@@ -116,7 +115,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
     borderWidth: borderWidths.thin,
   },
-  regular: { minHeight: controlSizes.field, paddingHorizontal: spacing.md, borderRadius: radii.control },
+  regular: { minHeight: controlSizes.field, paddingHorizontal: spacing.sm, borderRadius: radii.control },
   small: { minHeight: controlSizes.pill, paddingHorizontal: spacing.lg, borderRadius: radii.full },
   primary: { backgroundColor: colors.accentFill, borderColor: colors.buttonBorder },
   secondary: { backgroundColor: colors.card, borderColor: colors.border },
@@ -124,5 +123,4 @@ const styles = StyleSheet.create({
   text: { borderWidth: 0, paddingHorizontal: 0 },
   danger: { backgroundColor: colors.dangerFill, borderColor: colors.dangerBorder },
   disabled: { backgroundColor: colors.raised, borderColor: colors.divider },
-  label: { flexShrink: 1 },
 });

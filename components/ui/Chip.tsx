@@ -31,7 +31,7 @@ export function Chip({
   const pill = (
     <View style={[styles.pill, isSelected && styles.selected, isDisabled && styles.disabled]}>
       {icon && <Icon icon={icon} size="sm" tone={tone} />}
-      <Text variant="supportingStrong" tone={tone} numberOfLines={1} style={styles.label}>
+      <Text variant="supportingStrong" tone={tone} numberOfLines={1}>
         {label}
       </Text>
     </View>
@@ -68,5 +68,4 @@ const styles = StyleSheet.create({
   },
   selected: { backgroundColor: colors.accentFill, borderColor: colors.buttonBorder },
   disabled: { opacity: opacities.disabled },
-  label: { flexShrink: 1 },
 });

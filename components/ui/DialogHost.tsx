@@ -1,13 +1,14 @@
 import { createAlertDialog } from "@gluestack-ui/core/alert-dialog/creator";
 import { Pressable, ScrollView, StyleSheet, View } from "react-native";
+import Animated, { FadeIn } from "react-native-reanimated";
 
 import { Button } from "@/components/ui/Button";
 import { Text } from "@/components/ui/Text";
-import { borderWidths, colors, controlSizes, radii, spacing } from "@/constants/designTokens";
+import { borderWidths, colors, controlSizes, motion, radii, spacing } from "@/constants/designTokens";
 import { useDialogState } from "@/context/DialogContext";
 
 const AlertDialog = createAlertDialog({
-  Root: View,
+  Root: Animated.View,
   Backdrop: Pressable,
   Content: View,
   CloseButton: Pressable,
@@ -22,9 +23,14 @@ export function DialogHost() {
 
   const { title, message, confirmLabel, cancelLabel = "Cancel", isDestructive } = dialog;
   return (
-    <AlertDialog isOpen onClose={() => closeDialog(false)} style={styles.root}>
+    <AlertDialog
+      isOpen
+      onClose={() => closeDialog(false)}
+      entering={FadeIn.duration(motion.transitionMs)}
+      style={styles.root}
+    >
       <AlertDialog.Backdrop aria-hidden tabIndex={-1} style={styles.backdrop} />
-      <AlertDialog.Content aria-label={title} style={styles.content}>
+      <AlertDialog.Content role="alertdialog" aria-label={title} style={styles.content}>
         <AlertDialog.Body alwaysBounceVertical={false} contentContainerStyle={styles.stack}>
           <Text role="heading" variant="cardTitle" align="center">
             {title}

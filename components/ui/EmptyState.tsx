@@ -51,5 +51,5 @@ export function EmptyState({ icon, title, message, action, isCompact }: EmptySta
 const styles = StyleSheet.create({
   compact: { alignItems: "center" },
   centered: { flexGrow: 1, paddingHorizontal: spacing.lg },
-  text: { maxWidth: controlSizes.dialogMaxWidth },
+  text: { maxWidth: controlSizes.messageMaxWidth },
 });

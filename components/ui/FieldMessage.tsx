@@ -1,8 +1,7 @@
-import { countGraphemes } from "unicode-segmenter/grapheme";
-
 import { Row } from "@/components/ui/Row";
 import { Text } from "@/components/ui/Text";
 import { useAnnouncement } from "@/components/ui/useAnnouncement";
+import { countCharacters } from "@/domain/text";
 
 /** The counter appears when this fraction of `maxCharacters`, or less, remains. */
 const COUNTER_THRESHOLD = 0.2;
@@ -15,7 +14,7 @@ type FieldMessageProps = {
 };
 
 function getRemainingCount(text: string, maxCharacters: number): number | null {
-  const remainingCount = maxCharacters - countGraphemes(text.trim());
+  const remainingCount = maxCharacters - countCharacters(text);
   return remainingCount <= maxCharacters * COUNTER_THRESHOLD ? remainingCount : null;
 }
 

@@ -96,7 +96,7 @@ export function List<Item>({
         }
         indicatorStyle="white"
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.content}
+        contentContainerStyle={[styles.content, items.length === 0 && styles.emptyContent]}
       />
     </View>
   );
@@ -106,6 +106,7 @@ const styles = StyleSheet.create({
   // The list extends over the parent's side padding, which puts the scroll indicator at the screen's edge.
   container: { flex: 1, marginHorizontal: -layout.screenPadding },
   content: { paddingHorizontal: layout.screenPadding, paddingBottom: spacing.lg },
+  emptyContent: { flexGrow: 1 },
   header: { paddingBottom: layout.cardGap },
   footer: { paddingTop: layout.cardGap },
   gap: { height: layout.cardGap },

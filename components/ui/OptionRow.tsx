@@ -37,11 +37,9 @@ export function OptionRow({
       <Row gap="md">
         {leading}
         <View style={styles.text}>
-          <Text variant="bodyStrong" style={styles.shrinkable}>
-            {title}
-          </Text>
+          <Text variant="bodyStrong">{title}</Text>
           {description ? (
-            <Text variant="supporting" tone="muted" style={styles.shrinkable}>
+            <Text variant="supporting" tone="muted">
               {description}
             </Text>
           ) : null}
@@ -55,6 +53,5 @@ export function OptionRow({
 const styles = StyleSheet.create({
   card: { minHeight: controlSizes.field, justifyContent: "center" },
   text: { flex: 1, flexDirection: "row", flexWrap: "wrap", alignItems: "baseline", columnGap: spacing.sm },
-  shrinkable: { flexShrink: 1 },
   check: { width: iconSizes.md },
 });

@@ -5,6 +5,7 @@ import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import Animated, { Easing, useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { scheduleOnRN } from "react-native-worklets";
 
 import { IconButton } from "@/components/ui/IconButton";
 import { Row } from "@/components/ui/Row";
@@ -50,11 +51,10 @@ export function SheetPanel({
   }, [isOpen, openProgress]);
 
   const dragGesture = Gesture.Pan()
-    .runOnJS(true)
     .activeOffsetY(DRAG_ACTIVATION_DISTANCE)
     .onUpdate(({ translationY }) => dragOffset.set(Math.max(0, translationY)))
     .onEnd(({ translationY, velocityY }) => {
-      if (translationY > DISMISS_DISTANCE || velocityY > DISMISS_VELOCITY) onClose();
+      if (translationY > DISMISS_DISTANCE || velocityY > DISMISS_VELOCITY) scheduleOnRN(onClose);
       dragOffset.set(withTiming(0, TIMING));
     });
 

@@ -16,6 +16,7 @@ export function Text({ variant = "body", tone = "default", align, isFlexible, st
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...props}
       style={[
+        styles.text,
         textVariants[variant],
         { color: tones[tone], textAlign: align },
         isFlexible && styles.flexible,
@@ -26,5 +27,7 @@ export function Text({ variant = "body", tone = "default", align, isFlexible, st
 }
 
 const styles = StyleSheet.create({
+  // Without flexShrink, long text overflows a Row instead of wrapping.
+  text: { flexShrink: 1 },
   flexible: { flex: 1 },
 });

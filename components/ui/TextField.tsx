@@ -81,6 +81,7 @@ export function TextField({
             styles.input,
             inputProps.multiline && styles.multiline,
             inputProps.multiline && !isCompact && styles.tall,
+            isCompact && inputProps.value === "" && styles.collapsed,
             style,
           ]}
         />
@@ -122,5 +123,7 @@ const styles = StyleSheet.create({
     lineHeight: textVariants.input.lineHeight,
     textAlignVertical: "top",
   },
+  // A multiline input keeps its grown height when its value is cleared, as after sending a message.
+  collapsed: { height: controlSizes.field - 2 * borderWidths.thin },
   tall: { minHeight: controlSizes.multilineField },
 });
