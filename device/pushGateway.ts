@@ -44,7 +44,13 @@ async function createReminderChannel(): Promise<void> {
   });
 }
 
+async function getPermission(): Promise<NotificationPermission> {
+  return toPermission(await Notifications.getPermissionsAsync());
+}
+
 async function requestPermission(): Promise<NotificationPermission> {
+  const permission = await getPermission();
+  if (permission !== "undetermined") return permission;
   await createReminderChannel();
   return toPermission(await Notifications.requestPermissionsAsync());
 }
@@ -68,8 +74,7 @@ export function createPushGateway(): PushGateway {
   let lastReplacement = Promise.resolve();
 
   return {
-    getPermission: async () => toPermission(await Notifications.getPermissionsAsync()),
-
+    getPermission,
     requestPermission,
 
     async register() {
