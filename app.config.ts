@@ -49,7 +49,7 @@ const config: ExpoConfig = {
     ["expo-image-picker", { photosPermission, cameraPermission, microphonePermission }],
     // No options: supportsBackgroundPlayback set to false removes the iOS audio mode that the metronome needs.
     "expo-video",
-    ["expo-notifications", { color: ACCENT_COLOR }],
+    ["expo-notifications", { icon: "./assets/notification-icon.png", color: ACCENT_COLOR }],
   ],
 };
 
