@@ -8,6 +8,6 @@ export function useAction<Result, Input = void>(
   mutationFn: (input: Input) => Promise<Result>,
   options?: Pick<UseMutationOptions<Result, Error, Input>, "onSuccess" | "onSettled">,
 ) {
-  const { showToast } = useToast();
+  const showToast = useToast();
   return useMutation({ ...options, mutationFn, onError: (error) => showToast(getUserMessage(error)) });
 }

@@ -41,11 +41,11 @@ export async function createServerCache({ services, uid, loadStore, keepSubscrib
       loadStore("cache/recordings", z.array(recordingSchema), []),
     ]);
 
-  function mirrorToStore<State>(
+  function mirrorToStore<State, Value extends State>(
     store: PersistedStore<State>,
-    subscribe: (uid: string, observer: Observer<State>) => Unsubscribe,
+    subscribe: (uid: string, observer: Observer<Value>) => Unsubscribe,
   ): void {
-    keepSubscribed<State>((observer) => subscribe(uid, observer), {
+    keepSubscribed<Value>((observer) => subscribe(uid, observer), {
       onValue: (state) => void store.update(() => state),
     });
   }

@@ -1,0 +1,1 @@
+export { RefusedWritesScreen as default } from "@/components/sync/RefusedWritesScreen";
