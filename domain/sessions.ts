@@ -1,0 +1,57 @@
+import { millisecondsInSecond, secondsInHour, secondsInMinute } from "date-fns/constants";
+
+import { AppError } from "@/types/appError";
+import type { LocalDate, LocalTime } from "@/types/common";
+import type { Session } from "@/types/session";
+import type { SessionEntry } from "@/types/sessionForm";
+
+import { addDaysToDate, listDates, toInstant, toLocalDate, toLocalTime } from "./calendar";
+
+const LOGGABLE_PAST_DAY_COUNT = 7;
+const LONG_RUN_SEC = 3 * secondsInHour;
+const LATE_NIGHT_END_TIME: LocalTime = "04:00";
+
+/** The Quick log window: today and the 7 dates before it, the newest first. */
+export function listLoggableDates(today: LocalDate): LocalDate[] {
+  return listDates(addDaysToDate(today, -LOGGABLE_PAST_DAY_COUNT), LOGGABLE_PAST_DAY_COUNT + 1).reverse();
+}
+
+/** A manual log has no start time, so one for today ends at `now` and an earlier one starts at noon. */
+function getManualStartedAt(localDate: LocalDate, durationSec: number, now: Date, timeZone: string): number {
+  const today = toLocalDate(now, timeZone);
+  if (!listLoggableDates(today).includes(localDate)) {
+    throw new AppError("invalidInput", `localDate ${localDate} is outside the Quick log window of ${today}`);
+  }
+  if (localDate < today) return toInstant(localDate, "12:00", timeZone).getTime();
+  const dayStartMs = toInstant(today, "00:00", timeZone).getTime();
+  return Math.max(dayStartMs, now.getTime() - durationSec * millisecondsInSecond);
+}
+
+/** Throws for a date outside the Quick log window. */
+export function createManualSession(id: string, entry: SessionEntry, now: Date, timeZone: string): Session {
+  const { minutes, ...fields } = entry;
+  const durationSec = minutes * secondsInMinute;
+  const startedAt = getManualStartedAt(entry.localDate, durationSec, now, timeZone);
+  return { ...fields, id, startedAt, durationSec, goal: null, source: "manual", sparkId: null };
+}
+
+/** A session that changes its date becomes a manual log. Throws for a new date outside the Quick log window. */
+export function moveSession(session: Session, localDate: LocalDate, now: Date, timeZone: string): Session {
+  if (localDate === session.localDate) return session;
+  const startedAt = getManualStartedAt(localDate, session.durationSec, now, timeZone);
+  return { ...session, localDate, startedAt, source: "manual" };
+}
+
+/** Whether the run is long enough that the timer may have been left running. */
+export function isLongRun(session: Session): boolean {
+  return session.durationSec > LONG_RUN_SEC;
+}
+
+/** Whether the timer started today before 04:00, which a musician may regard as the previous evening. */
+export function canCountForYesterday(session: Session, today: LocalDate, timeZone: string): boolean {
+  return (
+    session.source === "timer" &&
+    session.localDate === today &&
+    toLocalTime(new Date(session.startedAt), timeZone) < LATE_NIGHT_END_TIME
+  );
+}

@@ -1,0 +1,18 @@
+import { useStore } from "zustand";
+
+import { useStores } from "@/context/StoresContext";
+import type { TimerRun, TimerSetup } from "@/types/timer";
+
+/** Null while the timer is neither running nor paused. */
+export function useTimerRun(): TimerRun | null {
+  return useStore(useStores().timer, (state) => state.run);
+}
+
+export function useTimerSetup(): TimerSetup {
+  return useStore(useStores().timer, (state) => state.setup);
+}
+
+/** True from Start to Reset, also while paused. */
+export function useHasTimerRun(): boolean {
+  return useStore(useStores().timer, (state) => state.run !== null);
+}
