@@ -1,0 +1,62 @@
+import { FieldPath } from "firebase-admin/firestore";
+
+import { isExpiredRequest, markRemoved } from "@/domain/buddies";
+import type { FunctionDependencies } from "@/functions/shared/dependencies";
+import { forEachDocument, parseDocument, parseOptionalDocument } from "@/functions/shared/documents";
+import { buddySchema } from "@/types/buddy";
+import { profileSchema } from "@/types/profile";
+
+import { fetchBuddyList } from "./buddyQueries";
+import { changeBuddy } from "./changeBuddy";
+
+function queryBuddies({ firestore }: FunctionDependencies, uid: string) {
+  return firestore.collection("buddies").where("userIds", "array-contains", uid);
+}
+
+export function expireBuddyRequests(dependencies: FunctionDependencies, now: Date): Promise<void> {
+  const dueRequests = dependencies.firestore
+    .collection("buddies")
+    .where("expiresAt", "<=", now.getTime())
+    .orderBy("expiresAt");
+  return forEachDocument(dueRequests, (snapshot) =>
+    changeBuddy(dependencies, ...parseDocument(snapshot, buddySchema).userIds, (buddy) =>
+      buddy !== null && isExpiredRequest(buddy, now) ? markRemoved(buddy) : buddy,
+    ),
+  );
+}
+
+/** Copies the stored profile of `uid` into every buddy list that has an entry for that user. */
+export function copyProfileToBuddyLists(dependencies: FunctionDependencies, uid: string): Promise<void> {
+  const { firestore } = dependencies;
+  return forEachDocument(queryBuddies(dependencies, uid), async (snapshot) => {
+    const { requesterId, addresseeId, status } = parseDocument(snapshot, buddySchema);
+    if (status === "removed") return;
+    const ownerId = requesterId === uid ? addresseeId : requesterId;
+    await firestore.runTransaction(async (transaction) => {
+      const [profileSnapshot, { entries }] = await Promise.all([
+        transaction.get(firestore.doc(`profiles/${uid}`)),
+        fetchBuddyList(firestore, ownerId, transaction),
+      ]);
+      const profile = parseOptionalDocument(profileSnapshot, profileSchema);
+      if (profile === null || entries[uid] === undefined) return;
+      transaction.update(
+        firestore.doc(`buddyLists/${ownerId}`),
+        new FieldPath("entries", uid, "profile"),
+        profile,
+      );
+    });
+  });
+}
+
+export function removeAllBuddies(dependencies: FunctionDependencies, uid: string): Promise<void> {
+  return forEachDocument(queryBuddies(dependencies, uid), (snapshot) =>
+    changeBuddy(dependencies, ...parseDocument(snapshot, buddySchema).userIds, markRemoved),
+  );
+}
+
+/** Deletes the links and the buddy list of a deleted account. */
+export async function purgeBuddies(dependencies: FunctionDependencies, uid: string): Promise<void> {
+  await removeAllBuddies(dependencies, uid);
+  await forEachDocument(queryBuddies(dependencies, uid), ({ ref }) => ref.delete());
+  await dependencies.firestore.doc(`buddyLists/${uid}`).delete();
+}
