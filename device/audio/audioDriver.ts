@@ -10,8 +10,7 @@ export interface MicrophoneBuffer {
 
 export interface LoopPlayerOptions {
   track: LoopTrack;
-  /** Shown in the lock screen controls. A loop without a title has no such controls. */
-  lockScreenTitle: string | null;
+  lockScreenTitle: string;
   /** Called when the system stops the sound: a call, unplugged headphones, the lock screen's pause button. */
   onInterrupt: () => void;
 }

@@ -4,6 +4,10 @@ import { MAX_BPM, MIN_BPM } from "@/types/metronome";
 const TAP_RESET_MS = 3500;
 const TAP_INTERVAL_COUNT = 4;
 
+/** A full turn of the dial covers slightly more than the tempo range, so that the two ends do not overlap. */
+const BPM_PER_TURN = 300;
+const SUGGESTED_SPEED_UP_RATIO = 1.25;
+
 const TEMPO_NAMES = [
   { maxBpm: 39, name: "Grave" },
   { maxBpm: 59, name: "Largo" },
@@ -41,4 +45,19 @@ export function getTappedBpm(tapTimes: number[]): number | null {
   const upperMedianMs = intervalsMs[Math.floor(intervalsMs.length / 2)];
   if (lowerMedianMs === undefined || upperMedianMs === undefined) return null;
   return clampBpm(60_000 / ((lowerMedianMs + upperMedianMs) / 2));
+}
+
+export function suggestTargetBpm(bpm: number): number {
+  return clampBpm(bpm * SUGGESTED_SPEED_UP_RATIO);
+}
+
+/** Returns the position of `bpm` on the dial, in turns. */
+export function getDialFraction(bpm: number): number {
+  return (bpm - MIN_BPM) / BPM_PER_TURN;
+}
+
+/** Returns the unrounded tempo after a clockwise rotation in radians, taken the shorter way around. */
+export function rotateDial(exactBpm: number, rotation: number): number {
+  const turns = rotation / (2 * Math.PI);
+  return Math.min(MAX_BPM, Math.max(MIN_BPM, exactBpm + (turns - Math.round(turns)) * BPM_PER_TURN));
 }

@@ -1,4 +1,7 @@
 import { INT16_FULL_SCALE, MIN_LOOP_SEC, type LoopTrack } from "@/domain/audio/pcm";
+import { MAX_DRONE_MIDI_NOTE, MIN_DRONE_MIDI_NOTE, type Transposition } from "@/types/tuner";
+
+import { getConcertMidiNote, getWrittenNote, SEMITONES_PER_OCTAVE, type WrittenNote } from "./note";
 
 const SAMPLE_RATE = 24000;
 /** Rounding a block of this length to whole samples changes the pitch by less than 0.1 cent. */
@@ -26,4 +29,20 @@ export function renderDroneTrack(frequencyHz: number): LoopTrack {
   const loop = new Int16Array(blockCount * block.length);
   for (let index = 0; index < blockCount; index++) loop.set(block, index * block.length);
   return { sampleRate: SAMPLE_RATE, intro: null, loop };
+}
+
+/** Returns the concert pitch of `note`, moved by an octave when it lies just outside the drone's range. */
+export function getDroneMidiNote(note: WrittenNote, transposition: Transposition): number {
+  const midiNote = getConcertMidiNote(note, transposition);
+  if (midiNote < MIN_DRONE_MIDI_NOTE) return midiNote + SEMITONES_PER_OCTAVE;
+  return midiNote > MAX_DRONE_MIDI_NOTE ? midiNote - SEMITONES_PER_OCTAVE : midiNote;
+}
+
+/** Returns the written octaves in which the drone can play the pitch class of `midiNote`. */
+export function getDroneOctaveRange(midiNote: number, transposition: Transposition): { min: number; max: number } {
+  const { octave } = getWrittenNote(midiNote, transposition);
+  return {
+    min: octave - Math.floor((midiNote - MIN_DRONE_MIDI_NOTE) / SEMITONES_PER_OCTAVE),
+    max: octave + Math.floor((MAX_DRONE_MIDI_NOTE - midiNote) / SEMITONES_PER_OCTAVE),
+  };
 }

@@ -5,7 +5,7 @@ export const SEMITONES_PER_OCTAVE = 12;
 export const IN_TUNE_CENTS = 5;
 export const MAX_DEVIATION_CENTS = 50;
 
-const NOTE_NAMES = ["C", "C♯", "D", "E♭", "E", "F", "F♯", "G", "G♯", "A", "B♭", "B"];
+export const NOTE_NAMES = ["C", "C♯", "D", "E♭", "E", "F", "F♯", "G", "G♯", "A", "B♭", "B"];
 
 /** Written pitch minus concert pitch: a clarinet in B♭ or A, an alto saxophone in E♭, a horn in F. */
 const WRITTEN_OFFSET_SEMITONES: Record<Transposition, number> = {
@@ -55,6 +55,10 @@ export function getWrittenNote(concertMidiNote: number, transposition: Transposi
     throw new RangeError(`concertMidiNote must be a non-negative integer, received ${concertMidiNote}`);
   }
   return { name, octave: getOctave(midiNote) };
+}
+
+export function getConcertMidiNote({ name, octave }: WrittenNote, transposition: Transposition): number {
+  return (octave + 1) * SEMITONES_PER_OCTAVE + NOTE_NAMES.indexOf(name) - WRITTEN_OFFSET_SEMITONES[transposition];
 }
 
 /** Compares the rounded deviation, so that the verdict agrees with the displayed figure. */

@@ -7,7 +7,7 @@ const MIN_SAMPLE_RATE = 8000;
 /** The input is decimated to the lowest rate at or above this one. */
 const MIN_ANALYSIS_RATE = 11025;
 /** Long enough to resolve the partials of A0, which are 27.5 Hz apart. */
-const FRAME_SEC = 0.112;
+const FRAME_SEC = 0.1067;
 const HOP_SEC = 0.04267;
 
 /**

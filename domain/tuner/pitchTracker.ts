@@ -38,7 +38,8 @@ export function createPitchTracker(): (peaks: SpectralPeak[]) => number | null {
   function selectPitch(peaks: SpectralPeak[], bestSalience: number, bestHz: number | null): number | null {
     const confirmedHz = isSameNote(bestHz, previousBestHz) ? bestHz : null;
     if (currentHz === null) return confirmedHz;
-    if (isSameNote(bestHz, currentHz)) return bestHz;
+    // Averaging cancels the frame-to-frame interference between the close partials of a low note.
+    if (bestHz !== null && isSameNote(bestHz, currentHz)) return (bestHz + currentHz) / 2;
 
     const currentSeries = matchHarmonicSeries(peaks, currentHz);
     if (measureEvidence(currentSeries) < MIN_SUSTAIN_EVIDENCE) return confirmedHz;
