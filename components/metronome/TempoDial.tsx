@@ -1,0 +1,77 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { Gesture, GestureDetector } from "react-native-gesture-handler";
+import { useSharedValue } from "react-native-reanimated";
+import Svg, { Circle } from "react-native-svg";
+
+import { colors, controlSizes, radii, spacing } from "@/constants/designTokens";
+import { clampBpm, getDialFraction, rotateDial } from "@/domain/metronome/tempo";
+
+const STROKE_WIDTH = 8;
+const KNOB_RADIUS = 11;
+
+type TempoDialProps = { bpm: number; size: number; onChange: (bpm: number) => void; children: ReactNode };
+
+/** Dragging around the ring turns the tempo. The center is not part of the gesture, so the screen scrolls there. */
+export function TempoDial({ bpm, size, onChange, children }: TempoDialProps) {
+  const center = size / 2;
+  const radius = center - KNOB_RADIUS;
+  const fraction = getDialFraction(bpm);
+  const circumference = 2 * Math.PI * radius;
+  const ringProps = { cx: center, cy: center, r: radius, strokeWidth: STROKE_WIDTH, fill: "none" };
+  const drag = useSharedValue({ exactBpm: bpm, angle: 0 });
+
+  function getAngle({ x, y }: { x: number; y: number }): number {
+    return Math.atan2(y - center, x - center);
+  }
+
+  const panGesture = Gesture.Pan()
+    .runOnJS(true)
+    .minDistance(spacing.xxs)
+    .onBegin((event) => drag.set({ exactBpm: bpm, angle: getAngle(event) }))
+    .onUpdate((event) => {
+      const angle = getAngle(event);
+      const exactBpm = rotateDial(drag.get().exactBpm, angle - drag.get().angle);
+      drag.set({ exactBpm, angle });
+      onChange(clampBpm(exactBpm));
+    });
+
+  return (
+    <View>
+      <GestureDetector gesture={panGesture}>
+        <View testID="tempo-dial" aria-hidden collapsable={false}>
+          <Svg width={size} height={size} style={styles.ring}>
+            <Circle {...ringProps} stroke={colors.accentFill} />
+            <Circle
+              {...ringProps}
+              stroke={colors.accent}
+              strokeLinecap="round"
+              strokeDasharray={[fraction * circumference, circumference]}
+            />
+            <Circle
+              cx={center + radius * Math.cos(2 * Math.PI * fraction)}
+              cy={center + radius * Math.sin(2 * Math.PI * fraction)}
+              r={KNOB_RADIUS}
+              fill={colors.accentLight}
+            />
+          </Svg>
+        </View>
+      </GestureDetector>
+      <View collapsable={false} style={styles.center}>
+        {children}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // An SVG circle starts at 3 o'clock.
+  ring: { transform: [{ rotate: "-90deg" }], pointerEvents: "none" },
+  center: {
+    position: "absolute",
+    inset: controlSizes.touchTarget - spacing.sm,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: radii.full,
+  },
+});

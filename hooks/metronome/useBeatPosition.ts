@@ -1,0 +1,25 @@
+import { useFocusEffect } from "expo-router";
+import { useCallback, useState } from "react";
+import { useStore } from "zustand";
+
+import { useStores } from "@/context/StoresContext";
+
+/** Polls the player for display only; the clicks do not depend on this timer. Null while nothing sounds. */
+export function useBeatPosition(field: "beatIndex" | "bpm", pollIntervalMs: number): number | null {
+  const { metronome } = useStores().tools;
+  const isPlaying = useStore(metronome, (state) => state.isPlaying);
+  const [value, setValue] = useState<number | null>(null);
+
+  useFocusEffect(
+    useCallback(() => {
+      if (!isPlaying) return;
+      const intervalId = setInterval(() => setValue(metronome.getBeatPosition()?.[field] ?? null), pollIntervalMs);
+      return () => {
+        clearInterval(intervalId);
+        setValue(null);
+      };
+    }, [metronome, isPlaying, field, pollIntervalMs]),
+  );
+
+  return value;
+}
