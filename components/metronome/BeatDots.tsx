@@ -16,11 +16,20 @@ export function BeatDots({ beatsPerBar, hasAccent }: BeatDotsProps) {
   const beatIndex = useBeatPosition("beatIndex", BEAT_POLL_INTERVAL_MS);
 
   return (
-    <Row aria-hidden justify="center" gap={beatsPerBar > MAX_WIDELY_SPACED_COUNT ? "xs" : "lg"} style={styles.row}>
+    <Row
+      aria-hidden
+      justify="center"
+      gap={beatsPerBar > MAX_WIDELY_SPACED_COUNT ? "xs" : "lg"}
+      style={styles.row}
+    >
       {Array.from({ length: beatsPerBar }, (_, index) => (
         <View
           key={index}
-          style={[styles.dot, index === 0 && hasAccent && styles.accent, index === beatIndex && styles.current]}
+          style={[
+            styles.dot,
+            index === 0 && hasAccent && styles.accent,
+            index === beatIndex && styles.current,
+          ]}
         />
       ))}
     </Row>

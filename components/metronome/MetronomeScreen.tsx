@@ -33,16 +33,22 @@ const FAILURE_MESSAGES = {
 };
 
 export function MetronomeScreen() {
-  const { settings, currentBpm, isPlaying, failure, updateSettings, togglePlayback } = useMetronome();
+  const { settings, currentBpm, pieceTitle, isPlaying, failure, updateSettings, togglePlayback } =
+    useMetronome();
   const tapTempo = useTapTempo((bpm) => updateSettings({ bpm }));
 
   return (
     <Screen
-      header={<StackHeader title="Metronome" />}
+      header={<StackHeader title="Metronome" subtitle={pieceTitle && `Tempo for ${pieceTitle}`} />}
       footer={
         <Row gap="sm" hasEqualWidths>
           <Button variant="secondary" label="Tap tempo" onPress={tapTempo} />
-          <Button label={isPlaying ? "Stop" : "Start"} icon={isPlaying ? Square : Play} isIconFilled onPress={togglePlayback} />
+          <Button
+            label={isPlaying ? "Stop" : "Start"}
+            icon={isPlaying ? Square : Play}
+            isIconFilled
+            onPress={togglePlayback}
+          />
         </Row>
       }
     >
@@ -65,7 +71,11 @@ export function MetronomeScreen() {
           value={settings.clicksPerBeat}
           onChange={(clicksPerBeat) => updateSettings({ clicksPerBeat })}
         />
-        <SwitchRow title="Accent beat 1" value={settings.hasAccent} onChange={(hasAccent) => updateSettings({ hasAccent })} />
+        <SwitchRow
+          title="Accent beat 1"
+          value={settings.hasAccent}
+          onChange={(hasAccent) => updateSettings({ hasAccent })}
+        />
       </Card>
       <SpeedUpCard settings={settings} onChange={(speedUp) => updateSettings({ speedUp })} />
     </Screen>

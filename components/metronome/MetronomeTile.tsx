@@ -10,7 +10,8 @@ export function MetronomeTile() {
   const router = useRouter();
   const { isPlaying, currentBpm, togglePlayback } = useMetronome();
 
-  if (!isPlaying) return <ActionTile icon={Metronome} label="Metronome" onPress={() => router.push("/metronome")} />;
+  if (!isPlaying)
+    return <ActionTile icon={Metronome} label="Metronome" onPress={() => router.push("/metronome")} />;
   return (
     <ActionTile
       isActive

@@ -35,7 +35,11 @@ export function LivePitch({ settings: { referenceHz, transposition }, isListenin
   return (
     <>
       <Column justify="center" style={styles.display}>
-        <TunerGauge cents={reading?.cents ?? null} tone={tone} width={Math.min(contentWidth, MAX_GAUGE_WIDTH)} />
+        <TunerGauge
+          cents={reading?.cents ?? null}
+          tone={tone}
+          width={Math.min(contentWidth, MAX_GAUGE_WIDTH)}
+        />
         <Row justify="center" style={styles.note}>
           {reading ? (
             <>
@@ -55,7 +59,10 @@ export function LivePitch({ settings: { referenceHz, transposition }, isListenin
           {!reading && (isListening ? "Listening…" : "Starting the microphone…")}
         </Text>
       </Column>
-      <PitchTraceCard segments={segments} chartWidth={contentWidth - 2 * (layout.cardPadding + borderWidths.thin)} />
+      <PitchTraceCard
+        segments={segments}
+        chartWidth={contentWidth - 2 * (layout.cardPadding + borderWidths.thin)}
+      />
     </>
   );
 }

@@ -1,11 +1,11 @@
 import { StyleSheet } from "react-native";
 
+import { Column } from "@/components/ui/Column";
 import { Row } from "@/components/ui/Row";
 import { Text } from "@/components/ui/Text";
 import type { Tone } from "@/constants/designTokens";
 import type { WrittenNote } from "@/domain/tuner/note";
 import { formatSpokenNoteName } from "@/utils/pitchFormat";
-import { Column } from "@/components/ui/Column";
 
 type NoteNameProps = { note: WrittenNote; tone: Tone };
 
@@ -13,7 +13,12 @@ type NoteNameProps = { note: WrittenNote; tone: Tone };
 export function NoteName({ note, tone }: NoteNameProps) {
   const [letter, accidental] = note.name;
   return (
-    <Row accessible role="img" aria-label={`${formatSpokenNoteName(note.name)} ${note.octave}`} align="stretch">
+    <Row
+      accessible
+      role="img"
+      aria-label={`${formatSpokenNoteName(note.name)} ${note.octave}`}
+      align="stretch"
+    >
       <Text variant="tunerNote" tone={tone} allowFontScaling={false}>
         {letter}
       </Text>

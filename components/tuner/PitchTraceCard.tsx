@@ -41,7 +41,13 @@ export function PitchTraceCard({ segments, chartWidth }: PitchTraceCardProps) {
         Last {TRACE_DURATION_SEC} seconds
       </Text>
       <Svg width={chartWidth} height={CHART_HEIGHT}>
-        <Rect y={bandTop} width={chartWidth} height={bandHeight} rx={bandHeight / 2} fill={colors.inTuneFill} />
+        <Rect
+          y={bandTop}
+          width={chartWidth}
+          height={bandHeight}
+          rx={bandHeight / 2}
+          fill={colors.inTuneFill}
+        />
         <Path
           d={createPathData(segments, chartWidth)}
           fill="none"

@@ -31,7 +31,10 @@ const LABELS = [
 function getScalePoint(cents: number, inset: number, width: number): { x: number; y: number } {
   const angle = (cents * DEGREES_PER_CENT * Math.PI) / 180;
   const radius = RADIUS * width - inset;
-  return { x: width / 2 + radius * Math.sin(angle), y: (TOP_MARGIN + RADIUS) * width - radius * Math.cos(angle) };
+  return {
+    x: width / 2 + radius * Math.sin(angle),
+    y: (TOP_MARGIN + RADIUS) * width - radius * Math.cos(angle),
+  };
 }
 
 function getTickColor(cents: number): string {

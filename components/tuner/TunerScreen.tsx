@@ -34,7 +34,12 @@ export function TunerScreen() {
       case "listening":
         return <LivePitch settings={settings} isListening={status === "listening"} />;
       case "droning":
-        return <DronePanel settings={settings} onChangeNote={(droneMidiNote) => updateSettings({ droneMidiNote })} />;
+        return (
+          <DronePanel
+            settings={settings}
+            onChangeNote={(droneMidiNote) => updateSettings({ droneMidiNote })}
+          />
+        );
       case "denied":
         return (
           <PermissionDeniedState

@@ -1,5 +1,8 @@
-export function createAudioDevice() {
-  return {};
-}
+import { createAudioSession, type AudioSession } from "./audioSession";
+import { createExpoAudioDriver } from "./expoAudioDriver";
 
-export type AudioDevice = ReturnType<typeof createAudioDevice>;
+export type AudioDevice = AudioSession;
+
+export function createAudioDevice(): AudioDevice {
+  return createAudioSession(createExpoAudioDriver());
+}

@@ -39,7 +39,10 @@ export function getDroneMidiNote(note: WrittenNote, transposition: Transposition
 }
 
 /** Returns the written octaves in which the drone can play the pitch class of `midiNote`. */
-export function getDroneOctaveRange(midiNote: number, transposition: Transposition): { min: number; max: number } {
+export function getDroneOctaveRange(
+  midiNote: number,
+  transposition: Transposition,
+): { min: number; max: number } {
   const { octave } = getWrittenNote(midiNote, transposition);
   return {
     min: octave - Math.floor((midiNote - MIN_DRONE_MIDI_NOTE) / SEMITONES_PER_OCTAVE),

@@ -58,7 +58,9 @@ export function getWrittenNote(concertMidiNote: number, transposition: Transposi
 }
 
 export function getConcertMidiNote({ name, octave }: WrittenNote, transposition: Transposition): number {
-  return (octave + 1) * SEMITONES_PER_OCTAVE + NOTE_NAMES.indexOf(name) - WRITTEN_OFFSET_SEMITONES[transposition];
+  return (
+    (octave + 1) * SEMITONES_PER_OCTAVE + NOTE_NAMES.indexOf(name) - WRITTEN_OFFSET_SEMITONES[transposition]
+  );
 }
 
 /** Compares the rounded deviation, so that the verdict agrees with the displayed figure. */

@@ -13,7 +13,10 @@ export function useBeatPosition(field: "beatIndex" | "bpm", pollIntervalMs: numb
   useFocusEffect(
     useCallback(() => {
       if (!isPlaying) return;
-      const intervalId = setInterval(() => setValue(metronome.getBeatPosition()?.[field] ?? null), pollIntervalMs);
+      const intervalId = setInterval(
+        () => setValue(metronome.getBeatPosition()?.[field] ?? null),
+        pollIntervalMs,
+      );
       return () => {
         clearInterval(intervalId);
         setValue(null);

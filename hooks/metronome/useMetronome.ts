@@ -3,6 +3,7 @@ import { useStore } from "zustand";
 import { useServices } from "@/context/ServicesContext";
 import { useStores } from "@/context/StoresContext";
 import { hasSpeedUp } from "@/domain/metronome/bars";
+import { usePiece } from "@/hooks/usePracticeLog";
 
 import { useBeatPosition } from "./useBeatPosition";
 
@@ -16,6 +17,7 @@ export function useMetronome() {
 
   return {
     ...state,
+    pieceTitle: usePiece(state.pieceId)?.title ?? null,
     /** The tempo that a running speed-up has reached, and otherwise the set tempo. */
     currentBpm: (hasSpeedUp(state.settings) ? soundingBpm : null) ?? state.settings.bpm,
     updateSettings: metronome.updateSettings,

@@ -10,7 +10,7 @@ export function useTapTempo(onTempo: (bpm: number) => void): () => void {
 
   return () => {
     device.haptics.playLightImpact();
-    tapTimesRef.current = appendTap(tapTimesRef.current, clock.now());
+    tapTimesRef.current = appendTap(tapTimesRef.current, clock.getNow().getTime());
     const bpm = getTappedBpm(tapTimesRef.current);
     if (bpm !== null) onTempo(bpm);
   };

@@ -22,7 +22,8 @@ export async function listenForPitch(audio: AudioSession, observer: PitchObserve
 
   const stopListening = await audio.startListening(({ samples, sampleRate }) => {
     restartStallTimeout();
-    if (detector?.sampleRate !== sampleRate) detector = { sampleRate, detectPitch: createPitchDetector(sampleRate) };
+    if (detector?.sampleRate !== sampleRate)
+      detector = { sampleRate, detectPitch: createPitchDetector(sampleRate) };
     observer.onPitch(detector.detectPitch(samples), samples.length / sampleRate);
   });
   restartStallTimeout();

@@ -11,7 +11,8 @@ import { DEFAULT_TUNER_SETTINGS, tunerSettingsSchema, type TunerSettings } from 
 
 import { listenForPitch } from "./pitchListener";
 
-export type TunerStatus = "starting" | "listening" | "droning" | "denied" | "microphoneFailed" | "droneFailed";
+export type TunerStatus =
+  "starting" | "listening" | "droning" | "denied" | "microphoneFailed" | "droneFailed";
 
 export interface TunerState {
   status: TunerStatus;
@@ -62,7 +63,9 @@ export async function createTunerStore(scope: UserScope): Promise<TunerStore> {
 
   async function startListening(requestId: number): Promise<void> {
     // Android's prompt moves the app to the background, so asking on each return would repeat it forever.
-    const getPermission = shouldRequestPermission ? audio.requestMicrophonePermission : audio.getMicrophonePermission;
+    const getPermission = shouldRequestPermission
+      ? audio.requestMicrophonePermission
+      : audio.getMicrophonePermission;
     shouldRequestPermission = false;
     if ((await getPermission()) !== "granted") return setState({ status: "denied" });
     if (requestId !== lastRequestId) return;
@@ -129,7 +132,8 @@ export async function createTunerStore(scope: UserScope): Promise<TunerStore> {
   return {
     ...store,
     settings,
-    updateSettings: (changes) => settings.update((current) => tunerSettingsSchema.parse({ ...current, ...changes })),
+    updateSettings: (changes) =>
+      settings.update((current) => tunerSettingsSchema.parse({ ...current, ...changes })),
     listen() {
       shouldRequestPermission = true;
       void setMode("listening");

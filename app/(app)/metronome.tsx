@@ -1,0 +1,5 @@
+import { MetronomeScreen } from "@/components/metronome/MetronomeScreen";
+
+export default function MetronomeRoute() {
+  return <MetronomeScreen />;
+}

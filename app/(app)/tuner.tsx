@@ -1,0 +1,5 @@
+import { TunerScreen } from "@/components/tuner/TunerScreen";
+
+export default function TunerRoute() {
+  return <TunerScreen />;
+}
