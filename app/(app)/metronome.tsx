@@ -1,5 +1,1 @@
-import { MetronomeScreen } from "@/components/metronome/MetronomeScreen";
-
-export default function MetronomeRoute() {
-  return <MetronomeScreen />;
-}
+export { MetronomeScreen as default } from "@/components/metronome/MetronomeScreen";

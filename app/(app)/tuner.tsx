@@ -1,5 +1,1 @@
-import { TunerScreen } from "@/components/tuner/TunerScreen";
-
-export default function TunerRoute() {
-  return <TunerScreen />;
-}
+export { TunerScreen as default } from "@/components/tuner/TunerScreen";
