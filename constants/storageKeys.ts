@@ -1,23 +1,28 @@
-/** Copies of server state. Sign-out removes them. */
-type CacheEntryName =
-  `cache/${"profile" | "settings" | "stats" | "dailyTotals" | "sessions" | "pieces" | "pieceStats" | "recordings" | "spark" | "queries"}`;
-
-/** State that exists only on this phone. It waits for the same user to sign in again. */
-type LocalEntryName =
+/** Names of copies of server state start with "cache/", and sign-out removes them. The others wait for the same user. */
+export type UserEntryName =
+  | "cache/buddyList"
+  | "cache/dailyTotals"
+  | "cache/feed"
+  | "cache/pieces"
+  | "cache/pieceStats"
+  | "cache/profile"
+  | "cache/queries"
+  | "cache/recordings"
+  | "cache/sessions"
+  | "cache/settings"
+  | "cache/sharedStreaks"
+  | "cache/spark"
+  | "cache/stats"
+  | "badges"
+  | "dismissals"
+  | "metronome"
+  | "onboarding"
+  | "outbox"
+  | "room"
   | "syncQueue"
   | "timer"
-  | "onboarding"
   | "tuner"
-  | "metronome"
-  | "spark"
-  | "pushToken"
-  | "uploads"
-  | "room"
-  | "outbox"
-  | "badges"
-  | "dismissals";
-
-export type UserEntryName = CacheEntryName | LocalEntryName;
+  | "uploads";
 
 export function getUserKeyPrefix(uid: string): string {
   return `user/${uid}/`;

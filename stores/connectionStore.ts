@@ -33,10 +33,11 @@ export function createConnectionStore({
 
   onDispose(
     device.connectivity.subscribe(({ isConnected, isCellular }) => {
-      // The account listener sets isOnline once the new connection has reached the server.
-      if (isConnected && !hasNetwork) void api.userData.reconnect();
+      const isNetworkBack = isConnected && !hasNetwork;
       hasNetwork = isConnected;
       store.setState((state) => ({ isCellular, isOnline: state.isOnline && isConnected }));
+      // The account listener sets isOnline once the new connection has reached the server.
+      if (isNetworkBack) void api.userData.reconnect();
     }),
   );
 

@@ -5,12 +5,6 @@ import { act, fireEvent, renderRouter, screen } from "expo-router/testing-librar
 import { TabBar } from "@/components/navigation/TabBar";
 import { StackHeader } from "@/components/ui/StackHeader";
 
-// expo-router/testing-library installs Reanimated's mock, which lacks useReducedMotion.
-jest.mock("react-native-reanimated/mock", () => ({
-  ...jest.requireActual("react-native-reanimated/mock"),
-  useReducedMotion: () => false,
-}));
-
 function renderRoutes(
   initialUrl: string,
   { isTimerRunning = false, unreadCount = 0, isBarHidden = false } = {},

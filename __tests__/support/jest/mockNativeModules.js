@@ -30,3 +30,9 @@ jest.mock("react-native/Libraries/Modal/Modal", () => {
   }
   return { __esModule: true, default: DismissingModal };
 });
+
+// expo-router/testing-library installs Reanimated's mock, which lacks useReducedMotion.
+jest.mock("react-native-reanimated/mock", () => ({
+  ...jest.requireActual("react-native-reanimated/mock"),
+  useReducedMotion: () => false,
+}));
