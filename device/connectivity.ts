@@ -4,6 +4,7 @@ import {
   type NetworkState,
   NetworkStateType,
 } from "expo-network";
+import { AppState } from "react-native";
 
 import type { Unsubscribe } from "@/types/common";
 
@@ -23,17 +24,29 @@ function toNetworkStatus(state: NetworkState): NetworkStatus {
 
 export const connectivity: Connectivity = {
   subscribe(onChange) {
-    let needsInitialState = true;
-    const subscription = addNetworkStateListener((state) => {
-      needsInitialState = false;
+    // A read that an event or the unsubscription has overtaken is stale.
+    let isReadCurrent = false;
+
+    async function readStatus(): Promise<void> {
+      isReadCurrent = true;
+      const state = await getNetworkStateAsync();
+      if (isReadCurrent) onChange(toNetworkStatus(state));
+    }
+
+    const networkSubscription = addNetworkStateListener((state) => {
+      isReadCurrent = false;
       onChange(toNetworkStatus(state));
     });
-    void getNetworkStateAsync().then((state) => {
-      if (needsInitialState) onChange(toNetworkStatus(state));
+    // A suspended app receives no network events.
+    const appStateSubscription = AppState.addEventListener("change", (state) => {
+      if (state === "active") void readStatus();
     });
+    void readStatus();
+
     return () => {
-      needsInitialState = false;
-      subscription.remove();
+      isReadCurrent = false;
+      networkSubscription.remove();
+      appStateSubscription.remove();
     };
   },
 };

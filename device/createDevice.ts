@@ -1,6 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { randomUUID } from "expo-crypto";
-import { openSettings } from "expo-linking";
+import { openSettings, openURL } from "expo-linking";
 
 import { appState, type AppStateMonitor } from "./appState";
 import { type AudioDevice, createAudioDevice } from "./audio/createAudioDevice";
@@ -34,6 +34,8 @@ export interface Device {
   createId(): string;
   /** Opens the app's page in the system settings. */
   openSettings(): Promise<void>;
+  /** Opens `url` in another app, such as the mail app. */
+  openUrl(url: string): Promise<unknown>;
 }
 
 /** The entry passes `pushGateway` and `passkeys`, whose native modules exist only in the app's own build. */
@@ -55,5 +57,6 @@ export function createDevice({ pushGateway, passkeys }: Pick<Device, "pushGatewa
     timePicker,
     createId: randomUUID,
     openSettings,
+    openUrl: openURL,
   };
 }

@@ -1,5 +1,6 @@
 import type { Services } from "@/stores/services";
 
+import { createAccountStores } from "./account/createAccountStores";
 import { createConnectionStore } from "./connectionStore";
 import { createMessageStore } from "./messages/createMessageStore";
 import { createPracticeLog } from "./practiceLog/createPracticeLog";
@@ -22,7 +23,8 @@ export async function createStores(services: Services, uid: string) {
   const timer = await createTimerStore(context);
   const timerContext = { ...context, timer };
 
-  const [tools, spark, recordings, social, room, messages] = await Promise.all([
+  const [accountStores, tools, spark, recordings, social, room, messages] = await Promise.all([
+    createAccountStores(scope),
     createToolStores(timerContext),
     createSparkStore(timerContext),
     createRecordingStore(context),
@@ -42,6 +44,7 @@ export async function createStores(services: Services, uid: string) {
     social,
     room,
     messages,
+    ...accountStores,
     queryClient: createQueryClient(context),
     dispose: scope.dispose,
   };

@@ -76,10 +76,12 @@ export function createTestServices({
     haptics: { playLightImpact: jest.fn(), playSuccess: jest.fn() },
     keepAwake: { acquire: jest.fn(() => jest.fn()) },
     locale: { getTimeZone: () => "UTC", getFirstWeekday: () => 1 },
+    passkeys: { isSupported: () => false },
     pushGateway: new FakePushGateway(),
     storage: new MemoryStorage(),
     createId: createTestId,
     openSettings: jest.fn(async () => undefined),
+    openUrl: jest.fn(async () => undefined),
     ...device,
   };
   const clock = { now, getNow: () => clock.now };
