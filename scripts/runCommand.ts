@@ -4,8 +4,15 @@ import path from "node:path";
 
 export const ROOT_DIRECTORY = path.resolve(__dirname, "..");
 
-/** Stops Expo's CLI from contacting its servers. */
-export const OFFLINE_EXPO_VARIABLES = { EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" };
+/** Stops Expo's CLI from contacting other hosts. */
+export const OFFLINE_EXPO_VARIABLES = {
+  EXPO_OFFLINE: "1",
+  EXPO_NO_TELEMETRY: "1",
+  // Otherwise the CLI downloads a debugger, broadcasts DHCP requests and announces itself over Bonjour.
+  EXPO_UNSTABLE_HEADLESS: "1",
+  // Headless mode would skip this local check, with a warning on each run.
+  EXPO_NO_WEB_SETUP: "0",
+};
 
 /** A failure that its message fully explains, so it is printed without a stack trace. */
 export class CommandError extends Error {}

@@ -1,6 +1,6 @@
 import { execFileSync } from "node:child_process";
 
-import { ROOT_DIRECTORY } from "@/scripts/runCommand";
+import { OFFLINE_EXPO_VARIABLES, ROOT_DIRECTORY } from "@/scripts/runCommand";
 
 function introspectNativeConfig(passkeyDomain: string) {
   const output = execFileSync(
@@ -11,8 +11,7 @@ function introspectNativeConfig(passkeyDomain: string) {
       encoding: "utf8",
       env: {
         ...process.env,
-        EXPO_OFFLINE: "1",
-        EXPO_NO_TELEMETRY: "1",
+        ...OFFLINE_EXPO_VARIABLES,
         EXPO_PUBLIC_PASSKEY_DOMAIN: passkeyDomain,
       },
     },

@@ -9,8 +9,6 @@ export function applyEnvironment(network: Network): void {
   const ports = readPorts();
   Object.assign(process.env, {
     ...OFFLINE_EXPO_VARIABLES,
-    // Otherwise `expo start` downloads a debugger, broadcasts DHCP requests and announces itself over Bonjour.
-    EXPO_UNSTABLE_HEADLESS: "1",
     DEV_PUBLIC_HOST: network.publicHost,
     GCLOUD_PROJECT: PROJECT_ID,
     FIREBASE_AUTH_EMULATOR_HOST: `${LOOPBACK_HOST}:${ports.auth}`,

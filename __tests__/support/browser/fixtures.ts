@@ -1,11 +1,15 @@
 import { type BrowserContext, expect, type Page, test as base } from "@playwright/test";
 
-import { createTestUser, type TestUser, type TestUserOptions } from "@/__tests__/support/backend";
+import {
+  createTestClient,
+  readSignInCode,
+  seedTestUser,
+  type TestUser,
+  type TestUserOptions,
+} from "@/__tests__/support/backend";
 import { openResources } from "@/__tests__/support/cleanup";
 import { getLoopbackUrl } from "@/dev/environment";
 import { FIREBASE_OPTIONS } from "@/dev/project";
-
-import { createCallerHeaders } from "./callerAddress";
 
 export type Musician = TestUser & { page: Page };
 
@@ -19,6 +23,14 @@ interface Fixtures {
 
 function collectPageErrors(context: BrowserContext, pageErrors: string[]): void {
   context.on("weberror", (webError) => pageErrors.push(webError.error().stack ?? webError.error().message));
+}
+
+async function signInByEmailCode(options: TestUserOptions): Promise<TestUser> {
+  const user = await seedTestUser(options);
+  const client = createTestClient();
+  await client.api.auth.requestSignInCode(user.email);
+  await client.api.auth.signInWithCode(user.email, await readSignInCode(user.email));
+  return { ...user, ...client };
 }
 
 /** The entry under which Firebase Auth persists a sign-in in the browser. */
@@ -47,17 +59,13 @@ export const test = base.extend<Fixtures, { closeResources: void }>({
 
   context: async ({ context, pageErrors }, use) => {
     collectPageErrors(context, pageErrors);
-    const callerHeaders = createCallerHeaders();
-    await context.route(`${getLoopbackUrl("functions")}/**`, (route) =>
-      route.continue({ headers: { ...route.request().headers(), ...callerHeaders } }),
-    );
     await use(context);
   },
 
   createMusician: async ({ browser, pageErrors, timezoneId }, use) => {
     const contexts: BrowserContext[] = [];
     await use(async (options = {}) => {
-      const user = await createTestUser({
+      const user = await signInByEmailCode({
         ...options,
         settings: { timeZone: timezoneId, ...options.settings },
       });
