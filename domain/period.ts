@@ -7,6 +7,9 @@ import type { LocalDate } from "@/types/common";
 
 import { listDates } from "./calendar";
 
+/** The seconds practiced on `date`; 0 without a session. */
+export type GetDaySec = (date: LocalDate) => number;
+
 export function getYear(date: LocalDate): string {
   return date.slice(0, 4);
 }
@@ -19,4 +22,9 @@ export function getMonthStart(date: LocalDate, monthOffset = 0): LocalDate {
 /** Every date of the month that contains `date`. */
 export function listMonthDates(date: LocalDate): LocalDate[] {
   return listDates(getMonthStart(date), getDaysInMonth(parseISO(date)));
+}
+
+/** Charts add up seconds first and round down last, so a total never loses the days' remainders. */
+export function sumDaysSec(dates: readonly LocalDate[], getDaySec: GetDaySec): number {
+  return dates.reduce((totalSec, date) => totalSec + getDaySec(date), 0);
 }

@@ -34,3 +34,8 @@ export function getDaySec(totals: PracticeTotals, date: LocalDate): number {
 export function getPracticeSummary(totals: PracticeTotals, today: LocalDate): PracticeSummary {
   return summarizePractice(totals.recentSecondsByDate, today, totals.earlier.summary);
 }
+
+/** The date of the first session, or null without one. */
+export function getFirstDate({ earlier, recentSecondsByDate }: PracticeTotals): LocalDate | null {
+  return Object.keys({ ...earlier.secondsByDate, ...recentSecondsByDate }).sort()[0] ?? null;
+}

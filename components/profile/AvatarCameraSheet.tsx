@@ -1,0 +1,41 @@
+import CameraOff from "lucide-react-native/icons/camera-off";
+
+import { PermissionDeniedState } from "@/components/ui/PermissionDeniedState";
+import { Sheet } from "@/components/ui/Sheet";
+import { useServices } from "@/context/ServicesContext";
+
+import { AvatarCamera } from "./AvatarCamera";
+
+type AvatarCameraSheetProps = {
+  isOpen: boolean;
+  hasPermission: boolean;
+  onClose: () => void;
+  onConfirm: (uri: string) => void;
+};
+
+export function AvatarCameraSheet({ isOpen, hasPermission, onClose, onConfirm }: AvatarCameraSheetProps) {
+  const { device } = useServices();
+
+  return (
+    <Sheet isOpen={isOpen} onClose={onClose} title="Take a photo">
+      {hasPermission ? (
+        <AvatarCamera
+          onConfirm={(uri) => {
+            onClose();
+            onConfirm(uri);
+          }}
+        />
+      ) : (
+        <PermissionDeniedState
+          icon={CameraOff}
+          title="Camera access is off"
+          message="Allow the camera in Settings to take a profile photo, or choose one from your library."
+          onOpenSettings={() => {
+            onClose();
+            void device.openSettings();
+          }}
+        />
+      )}
+    </Sheet>
+  );
+}

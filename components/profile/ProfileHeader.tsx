@@ -1,0 +1,33 @@
+import type { ReactNode } from "react";
+
+import { MusicianAvatar } from "@/components/musician/MusicianAvatar";
+import { Column } from "@/components/ui/Column";
+import { Row } from "@/components/ui/Row";
+import { Text } from "@/components/ui/Text";
+import type { Profile } from "@/types/profile";
+import { formatInstruments, joinDetails, LEVEL_LABELS } from "@/utils/labels";
+
+type ProfileHeaderProps = {
+  profile: Profile;
+  /** Replaces the plain avatar. */
+  avatar?: ReactNode;
+};
+
+export function ProfileHeader({ profile, avatar }: ProfileHeaderProps) {
+  return (
+    <Row gap="lg">
+      {avatar ?? <MusicianAvatar profile={profile} size="xl" />}
+      <Column gap="xxs" isFlexible>
+        <Text role="heading" variant="subtitle">
+          {profile.displayName}
+        </Text>
+        <Text variant="supporting" tone="muted">
+          {joinDetails(`@${profile.handle}`, LEVEL_LABELS[profile.level])}
+        </Text>
+        <Text variant="captionStrong" tone="accent">
+          {formatInstruments(profile.instruments, " · ")}
+        </Text>
+      </Column>
+    </Row>
+  );
+}
