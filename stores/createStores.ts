@@ -3,6 +3,7 @@ import type { Services } from "@/stores/services";
 import { createAccountStores } from "./account/createAccountStores";
 import { createConnectionStore } from "./connectionStore";
 import { createMessageStore } from "./messages/createMessageStore";
+import { createNotificationStore } from "./notifications/createNotificationStore";
 import { createPracticeLog } from "./practiceLog/createPracticeLog";
 import { createQueryClient } from "./queryClient";
 import { createRecordingStore } from "./recordings/createRecordingStore";
@@ -23,10 +24,11 @@ export async function createStores(services: Services, uid: string) {
   const timer = await createTimerStore(context);
   const timerContext = { ...context, timer };
 
-  const [accountStores, tools, spark, recordings, social, room, messages] = await Promise.all([
+  const [accountStores, tools, spark, notifications, recordings, social, room, messages] = await Promise.all([
     createAccountStores(scope),
     createToolStores(timerContext),
-    createSparkStore(timerContext),
+    createSparkStore(context),
+    createNotificationStore(timerContext),
     createRecordingStore(context),
     createSocialStore(context),
     createRoomStore(timerContext),
@@ -40,6 +42,7 @@ export async function createStores(services: Services, uid: string) {
     timer,
     tools,
     spark,
+    notifications,
     recordings,
     social,
     room,

@@ -25,7 +25,7 @@ export async function scheduleNextSpark(
   });
 }
 
-async function generateDueSpark(firestore: Firestore, uid: string, now: Date): Promise<void> {
+export async function generateDueSpark(firestore: Firestore, uid: string, now: Date): Promise<void> {
   await firestore.runTransaction(async (transaction) => {
     if (isDeletedAccount(await fetchAccount(firestore, uid, transaction))) return;
     const [settings, profile] = await Promise.all([

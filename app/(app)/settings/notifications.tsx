@@ -1,0 +1,5 @@
+import { NotificationSettingsScreen } from "@/components/settings/NotificationSettingsScreen";
+
+export default function NotificationSettingsRoute() {
+  return <NotificationSettingsScreen />;
+}

@@ -1,0 +1,5 @@
+import { SparkSettingsScreen } from "@/components/settings/SparkSettingsScreen";
+
+export default function SparkSettingsRoute() {
+  return <SparkSettingsScreen />;
+}
