@@ -1,5 +1,8 @@
+import type { KeyValueStorage } from "@/device/keyValueStorage";
 import type { PushGateway, ReceiveHandler } from "@/device/pushGateway";
 import type { NotificationPermission, Reminder } from "@/types/notification";
+
+export const PERMISSION_STORAGE_KEY = "dev/notificationPermission";
 
 /** Records calls instead of using the system's notification service. */
 export class FakePushGateway implements PushGateway {
@@ -13,13 +16,21 @@ export class FakePushGateway implements PushGateway {
   private receiveHandler: ReceiveHandler | null = null;
   private readonly openHandlers = new Set<(path: string) => void>();
 
+  /** With `storage`, the answer to the prompt outlasts a reload, as the system's permission does. */
+  constructor(private readonly storage: KeyValueStorage | null = null) {}
+
   async getPermission() {
+    const storedPermission = await this.storage?.getItem(PERMISSION_STORAGE_KEY);
+    if (storedPermission === "granted" || storedPermission === "denied") this.permission = storedPermission;
     return this.permission;
   }
 
   async requestPermission() {
     this.calls.push("requestPermission");
-    if (this.permission === "undetermined") this.permission = this.promptResult;
+    if ((await this.getPermission()) === "undetermined") {
+      this.permission = this.promptResult;
+      await this.storage?.setItem(PERMISSION_STORAGE_KEY, this.permission);
+    }
     return this.permission;
   }
 
