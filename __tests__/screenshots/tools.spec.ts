@@ -51,5 +51,6 @@ test("metronome", async ({ musician: { page } }) => {
   for (let beatCount = 4; beatCount < 12; beatCount++) {
     await page.getByRole("button", { name: "Increase Beats per bar" }).click();
   }
+  await page.getByRole("button", { name: "Tap tempo" }).dblclick({ delay: 20 });
   await captureScreen(page, "metronome-twelve-beats");
 });

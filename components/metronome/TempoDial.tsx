@@ -4,7 +4,7 @@ import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import { useSharedValue } from "react-native-reanimated";
 import Svg, { Circle } from "react-native-svg";
 
-import { colors, controlSizes, radii, spacing } from "@/constants/designTokens";
+import { colors, spacing } from "@/constants/designTokens";
 import { clampBpm, getDialFraction, rotateDial } from "@/domain/metronome/tempo";
 
 const STROKE_WIDTH = 8;
@@ -57,9 +57,8 @@ export function TempoDial({ bpm, size, onChange, children }: TempoDialProps) {
           </Svg>
         </View>
       </GestureDetector>
-      <View collapsable={false} style={styles.center}>
-        {children}
-      </View>
+      <View collapsable={false} style={styles.gestureExclusion} />
+      <View style={styles.content}>{children}</View>
     </View>
   );
 }
@@ -67,11 +66,12 @@ export function TempoDial({ bpm, size, onChange, children }: TempoDialProps) {
 const styles = StyleSheet.create({
   // An SVG circle starts at 3 o'clock.
   ring: { transform: [{ rotate: "-90deg" }], pointerEvents: "none" },
-  center: {
+  gestureExclusion: { position: "absolute", inset: "25%" },
+  content: {
     position: "absolute",
-    inset: controlSizes.touchTarget - spacing.sm,
+    inset: 0,
     alignItems: "center",
     justifyContent: "center",
-    borderRadius: radii.full,
+    pointerEvents: "none",
   },
 });

@@ -5,7 +5,7 @@ import { Column } from "@/components/ui/Column";
 import { IconDisc } from "@/components/ui/IconDisc";
 import { Row } from "@/components/ui/Row";
 import { Text } from "@/components/ui/Text";
-import { borderWidths, layout, textVariants } from "@/constants/designTokens";
+import { borderWidths, layout, spacing, textVariants } from "@/constants/designTokens";
 import { getWrittenNote, isInTune } from "@/domain/tuner/note";
 import { usePitch } from "@/hooks/tuner/usePitch";
 import type { TunerSettings } from "@/types/tuner";
@@ -69,6 +69,6 @@ export function LivePitch({ settings: { referenceHz, transposition }, isListenin
 
 const styles = StyleSheet.create({
   display: { flexGrow: 1 },
-  note: { height: textVariants.tunerNote.lineHeight },
+  note: { height: textVariants.tunerNote.lineHeight, marginTop: spacing.sm },
   figures: { fontVariant: ["tabular-nums"] },
 });

@@ -7,12 +7,13 @@ import { useStores } from "@/context/StoresContext";
 /** Polls the player for display only; the clicks do not depend on this timer. Null while nothing sounds. */
 export function useBeatPosition(field: "beatIndex" | "bpm", pollIntervalMs: number): number | null {
   const { metronome } = useStores().tools;
-  const isPlaying = useStore(metronome, (state) => state.isPlaying);
+  // A change of the settings discards the polled value, which belongs to the previous track.
+  const playingSettings = useStore(metronome, (state) => (state.isPlaying ? state.settings : null));
   const [value, setValue] = useState<number | null>(null);
 
   useFocusEffect(
     useCallback(() => {
-      if (!isPlaying) return;
+      if (playingSettings === null) return;
       const intervalId = setInterval(
         () => setValue(metronome.getBeatPosition()?.[field] ?? null),
         pollIntervalMs,
@@ -21,7 +22,7 @@ export function useBeatPosition(field: "beatIndex" | "bpm", pollIntervalMs: numb
         clearInterval(intervalId);
         setValue(null);
       };
-    }, [metronome, isPlaying, field, pollIntervalMs]),
+    }, [metronome, playingSettings, field, pollIntervalMs]),
   );
 
   return value;

@@ -34,8 +34,13 @@ export interface MetronomeStore extends ReadonlyStore<MetronomeState> {
   start(): void;
   stop(): void;
   updateSettings(changes: Partial<MetronomeSettings>): void;
-  /** Reads the player's position, so the display follows the sound. Null while nothing sounds. */
+  /** Reads the player's position, so the display follows the sound. Null until the current settings sound. */
   getBeatPosition(): BeatPosition | null;
+}
+
+interface ClickPlayback extends LoopPlayback {
+  settings: MetronomeSettings;
+  locateBeat(positionSec: number): BeatPosition;
 }
 
 function getLockScreenTitle(settings: MetronomeSettings): string {
@@ -59,7 +64,7 @@ export async function createMetronomeStore(
     failure: null,
   }));
   const runSerially = createSerialExecutor();
-  let playback: (LoopPlayback & { locateBeat: (positionSec: number) => BeatPosition }) | null = null;
+  let playback: ClickPlayback | null = null;
   let debounceTimeoutId: ReturnType<typeof setTimeout> | null = null;
 
   async function replacePlayback(): Promise<void> {
@@ -74,7 +79,7 @@ export async function createMetronomeStore(
       lockScreenTitle: getLockScreenTitle(settings),
       onInterrupt: () => setPlaying(false),
     });
-    playback = { ...click, locateBeat: createBeatLocator(settings) };
+    playback = { ...click, settings, locateBeat: createBeatLocator(settings) };
   }
 
   function syncPlayback(): Promise<void> {
@@ -135,6 +140,9 @@ export async function createMetronomeStore(
     start: () => setPlaying(true),
     stop: () => setPlaying(false),
     updateSettings,
-    getBeatPosition: () => playback?.locateBeat(playback.getPositionSec()) ?? null,
+    getBeatPosition: () =>
+      playback?.settings === store.getState().settings
+        ? playback.locateBeat(playback.getPositionSec())
+        : null,
   };
 }

@@ -35,7 +35,11 @@ function startPlayer(track: LoopTrack) {
   const nativePlayer = createNativePlayer();
   expoAudio.createAudioPlayer.mockReturnValue(nativePlayer);
   const onInterrupt = jest.fn();
-  const player = createExpoAudioDriver().createLoopPlayer({ track, lockScreenTitle: "Metronome", onInterrupt });
+  const player = createExpoAudioDriver().createLoopPlayer({
+    track,
+    lockScreenTitle: "Metronome",
+    onInterrupt,
+  });
 
   function emitStatus(status: Partial<AudioStatus>): void {
     nativePlayer.currentStatus = { timeControlStatus: status.playing ? "playing" : "paused", ...status };
@@ -135,7 +139,11 @@ describe("microphone", () => {
     const onBuffer = jest.fn();
     await createExpoAudioDriver().openMicrophone(onBuffer);
 
-    stream.addListener.mock.lastCall[1]({ data: Float32Array.of(0.5, -1).buffer, sampleRate: 44100, channels: 1 });
+    stream.addListener.mock.lastCall[1]({
+      data: Float32Array.of(0.5, -1).buffer,
+      sampleRate: 44100,
+      channels: 1,
+    });
 
     expect(onBuffer).toHaveBeenCalledWith({ samples: Float32Array.of(0.5, -1), sampleRate: 44100 });
   });
@@ -169,6 +177,10 @@ test("playback continues in the background and ignores the silent switch", async
   await createExpoAudioDriver().setMode("playback");
 
   expect(expoAudio.setAudioModeAsync).toHaveBeenLastCalledWith(
-    expect.objectContaining({ shouldPlayInBackground: true, playsInSilentMode: true, allowsRecording: false }),
+    expect.objectContaining({
+      shouldPlayInBackground: true,
+      playsInSilentMode: true,
+      allowsRecording: false,
+    }),
   );
 });

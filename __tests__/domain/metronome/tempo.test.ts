@@ -1,4 +1,4 @@
-import { appendTap, getTappedBpm, getTempoName } from "@/domain/metronome/tempo";
+import { appendTap, getTappedBpm, getTempoName, rotateDial } from "@/domain/metronome/tempo";
 
 function measureTaps(times: number[]): number | null {
   return getTappedBpm(times.reduce<number[]>(appendTap, []));
@@ -39,4 +39,12 @@ test.each([
   [300, "Prestissimo"],
 ])("%i BPM is %s", (bpm, name) => {
   expect(getTempoName(bpm)).toBe(name);
+});
+
+test("a rotation across the angle's discontinuity is a small step", () => {
+  expect(rotateDial(100, -1.98 * Math.PI)).toBeCloseTo(103);
+});
+
+test("the dial stops at 300 BPM instead of wrapping", () => {
+  expect(rotateDial(290, Math.PI / 2)).toBe(300);
 });

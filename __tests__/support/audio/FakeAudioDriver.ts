@@ -32,6 +32,10 @@ export class FakeAudioDriver implements AudioDriver {
     return this.loops.filter((loop) => loop.isSounding).map((loop) => loop.lockScreenTitle);
   }
 
+  setPositionSec(positionSec: number): void {
+    for (const loop of this.loops) loop.positionSec = positionSec;
+  }
+
   getMicrophonePermission = async () => this.permission;
 
   requestMicrophonePermission = async () => {
