@@ -40,21 +40,23 @@ export function TempoDial({ bpm, size, onChange, children }: TempoDialProps) {
     <View>
       <GestureDetector gesture={panGesture}>
         <View testID="tempo-dial" aria-hidden collapsable={false}>
-          <Svg width={size} height={size} style={styles.ring}>
-            <Circle {...ringProps} stroke={colors.accentFill} />
-            <Circle
-              {...ringProps}
-              stroke={colors.accent}
-              strokeLinecap="round"
-              strokeDasharray={[fraction * circumference, circumference]}
-            />
-            <Circle
-              cx={center + radius * Math.cos(2 * Math.PI * fraction)}
-              cy={center + radius * Math.sin(2 * Math.PI * fraction)}
-              r={KNOB_RADIUS}
-              fill={colors.accentLight}
-            />
-          </Svg>
+          <View style={styles.ring}>
+            <Svg width={size} height={size}>
+              <Circle {...ringProps} stroke={colors.accentFill} />
+              <Circle
+                {...ringProps}
+                stroke={colors.accent}
+                strokeLinecap="round"
+                strokeDasharray={[fraction * circumference, circumference]}
+              />
+              <Circle
+                cx={center + radius * Math.cos(2 * Math.PI * fraction)}
+                cy={center + radius * Math.sin(2 * Math.PI * fraction)}
+                r={KNOB_RADIUS}
+                fill={colors.accentLight}
+              />
+            </Svg>
+          </View>
         </View>
       </GestureDetector>
       <View collapsable={false} style={styles.gestureExclusion} />

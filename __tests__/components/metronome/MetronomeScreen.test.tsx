@@ -17,13 +17,13 @@ async function pressButton(name: string): Promise<void> {
   await act(flushPromises);
 }
 
-/** Plays a speed-up from 72 to 132 BPM in one minute, up to its midpoint. */
+/** Plays a speed-up from 72 to 132 BPM in one minute, up to the first bar after its midpoint. */
 async function renderHalfwaySpeedUp(): Promise<void> {
   const { driver, stores } = await renderMetronome();
   const speedUp = { isEnabled: true, targetBpm: 132, durationMin: 1 };
   act(() => stores.tools.metronome.updateSettings({ beatsPerBar: 1, speedUp }));
   await pressButton("Start");
-  driver.setPositionSec(30.3);
+  driver.setPositionSec(30.6);
   act(() => jest.advanceTimersByTime(1000));
 }
 
