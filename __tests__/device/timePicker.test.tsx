@@ -4,13 +4,18 @@ import { Platform } from "react-native";
 
 import { timePicker } from "@/device/timePicker";
 
+jest.mock("@react-native-community/datetimepicker", () => ({
+  __esModule: true,
+  default: () => null,
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
+
 /** Renders the field and returns the options that the platform's native picker receives. */
 function openPicker(onChange = jest.fn()) {
   render(<timePicker.TimeField label="Reminder time" value="19:00" onChange={onChange} />);
   if (Platform.OS === "ios") return screen.UNSAFE_getByType(DateTimePicker).props;
-  const openDialog = jest.spyOn(DateTimePickerAndroid, "open").mockImplementation(() => undefined);
   fireEvent.press(screen.getByRole("button"));
-  return openDialog.mock.lastCall[0];
+  return jest.mocked(DateTimePickerAndroid.open).mock.lastCall[0];
 }
 
 test("the native picker starts at the field's time", () => {
