@@ -22,6 +22,11 @@ export const profileSchema = z.object({
 });
 export type Profile = z.infer<typeof profileSchema>;
 
+export const MAX_HANDLE_LENGTH = 20;
+
+/** Names that could pass for staff, and the form __name__, which Firestore refuses as a document id. */
+const RESERVED_HANDLE_PATTERN = /^(sostenuto.*|admin|moderator|support|__.*__)$/;
+
 export const handleInputSchema = z
   .string()
   .trim()
@@ -29,7 +34,8 @@ export const handleInputSchema = z
   .overwrite((handle) => handle.replace(/^@/, ""))
   .regex(/^[a-z0-9_]*$/, "Use only letters a–z, numbers and underscores.")
   .min(3, "Use at least 3 characters.")
-  .max(20, "Keep it to 20 characters or fewer.");
+  .max(MAX_HANDLE_LENGTH, `Keep it to ${MAX_HANDLE_LENGTH} characters or fewer.`)
+  .refine((handle) => !RESERVED_HANDLE_PATTERN.test(handle), "That handle isn’t available.");
 
 export const profileInputSchema = z.object({
   handle: handleInputSchema,
@@ -41,3 +47,10 @@ export const profileInputSchema = z.object({
   level: z.enum(LEVELS, "Pick your level."),
 });
 export type ProfileInput = z.infer<typeof profileInputSchema>;
+
+/** The caller's own handle counts as available. */
+export const checkHandleAvailabilityContract = {
+  name: "checkHandleAvailability",
+  input: z.object({ handle: handleInputSchema }),
+  output: z.object({ isAvailable: z.boolean() }),
+};
