@@ -8,7 +8,8 @@ const onboardingDraftSchema = z.object({
   stepIndex: z.int().nonnegative(),
   /** The form's values as typed, so they may be invalid. */
   profile: profileSchema.pick({ displayName: true, handle: true, instruments: true, level: true }).partial(),
-  settings: settingsSchema.pick({ sparkInterests: true, dailyGoalMin: true }),
+  sparkInterests: settingsSchema.shape.sparkInterests,
+  dailyGoalMin: settingsSchema.shape.dailyGoalMin,
   /** Null follows the device's zone. */
   timeZone: z.string().nullable(),
 });
@@ -17,7 +18,8 @@ export type OnboardingDraft = z.infer<typeof onboardingDraftSchema>;
 const EMPTY_ONBOARDING_DRAFT: OnboardingDraft = {
   stepIndex: 0,
   profile: { displayName: "", handle: "", instruments: [] },
-  settings: { sparkInterests: DEFAULT_SETTINGS.sparkInterests, dailyGoalMin: DEFAULT_SETTINGS.dailyGoalMin },
+  sparkInterests: DEFAULT_SETTINGS.sparkInterests,
+  dailyGoalMin: DEFAULT_SETTINGS.dailyGoalMin,
   timeZone: null,
 };
 

@@ -1,0 +1,38 @@
+import { useConfirm } from "@/context/DialogContext";
+import { useServices } from "@/context/ServicesContext";
+import { useStores } from "@/context/StoresContext";
+import { useAction } from "@/hooks/useAction";
+
+function getWarning(unsyncedCount: number): string {
+  if (unsyncedCount === 0) return "You can sign back in at any time.";
+  return unsyncedCount === 1
+    ? "1 change hasn’t synced yet. It stays on this phone until you sign in here again."
+    : `${unsyncedCount} changes haven’t synced yet. They stay on this phone until you sign in here again.`;
+}
+
+/** Asks, then signs out. It works offline. Disposing of the stores then cancels the reminders and clears the cache. */
+export function useSignOut() {
+  const { api } = useServices();
+  const { practiceLog, notifications } = useStores();
+  const confirm = useConfirm();
+
+  const signOut = useAction(async () => {
+    // This call needs the ID token, so it precedes the sign-out.
+    await notifications.unregisterToken();
+    await api.auth.signOut();
+  });
+
+  async function confirmAndSignOut(): Promise<void> {
+    const { pendingWrites, refusedWrites } = practiceLog.syncQueue.getState();
+    const unsyncedCount = pendingWrites.length + refusedWrites.length;
+    const isConfirmed = await confirm({
+      title: "Sign out?",
+      message: getWarning(unsyncedCount),
+      confirmLabel: "Sign out",
+      isDestructive: unsyncedCount > 0,
+    });
+    if (isConfirmed) signOut.mutate();
+  }
+
+  return { isSigningOut: signOut.isPending, signOut: () => void confirmAndSignOut() };
+}
