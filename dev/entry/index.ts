@@ -1,3 +1,4 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
 import { browserLocalPersistence, connectAuthEmulator } from "firebase/auth";
 import { connectFirestoreEmulator } from "firebase/firestore";
 import { connectFunctionsEmulator } from "firebase/functions";
@@ -35,7 +36,10 @@ function createBrowserDevice(phoneDevice: Device): Device {
   };
 }
 
-const phoneDevice = createDevice({ pushGateway: new FakePushGateway(), passkeys: createDevPasskeyClient() });
+const phoneDevice = createDevice({
+  pushGateway: new FakePushGateway(AsyncStorage),
+  passkeys: createDevPasskeyClient(),
+});
 
 const { host, ports } = getDevServer();
 const firebase = createFirebaseClients(
