@@ -1,5 +1,16 @@
-import type { FunctionDependencies } from "@/functions/shared/dependencies";
+import { secondsInDay } from "date-fns/constants";
 
-export function createReportFunctions(_dependencies: FunctionDependencies) {
-  return {};
+import { createCallable } from "@/functions/shared/callable";
+import type { FunctionDependencies } from "@/functions/shared/dependencies";
+import type { RateLimit } from "@/functions/shared/rateLimit";
+import { createReportContract } from "@/types/report";
+
+import { createReport } from "./createReport";
+
+const REPORT_RATE_LIMIT: RateLimit = { maxCount: 50, windowSec: secondsInDay };
+
+export function createReportFunctions(dependencies: FunctionDependencies) {
+  return {
+    createReport: createCallable(dependencies, createReportContract, REPORT_RATE_LIMIT, createReport),
+  };
 }
