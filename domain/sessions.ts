@@ -3,7 +3,7 @@ import { millisecondsInSecond, secondsInHour, secondsInMinute } from "date-fns/c
 import { AppError } from "@/types/appError";
 import type { LocalDate, LocalTime } from "@/types/common";
 import type { Session } from "@/types/session";
-import type { SessionEntry } from "@/types/sessionForm";
+import type { SessionEntry, SummaryEntry } from "@/types/sessionForm";
 
 import { addDaysToDate, listDates, toInstant, toLocalDate, toLocalTime } from "./calendar";
 
@@ -54,4 +54,17 @@ export function canCountForYesterday(session: Session, today: LocalDate, timeZon
     session.localDate === today &&
     toLocalTime(new Date(session.startedAt), timeZone) < LATE_NIGHT_END_TIME
   );
+}
+
+/** The sessions that `entry` changes. Its note and mood belong to the last of `sessions`. */
+export function applySummaryEntry(sessions: Session[], entry: SummaryEntry): Session[] {
+  return sessions.flatMap((session, index) => {
+    const { note, mood } = index === sessions.length - 1 ? entry : session;
+    const recordedMinutes = Math.floor(session.durationSec / secondsInMinute);
+    const minutes =
+      entry.corrections.find(({ sessionId }) => sessionId === session.id)?.minutes ?? recordedMinutes;
+    if (note === session.note && mood === session.mood && minutes === recordedMinutes) return [];
+    const durationSec = minutes === recordedMinutes ? session.durationSec : minutes * secondsInMinute;
+    return [{ ...session, note, mood, durationSec }];
+  });
 }

@@ -1,5 +1,6 @@
 import { z } from "zod";
 
+import { idSchema } from "./common";
 import { MAX_SESSION_SEC, sessionInputSchema } from "./session";
 
 const MAX_SESSION_MIN = MAX_SESSION_SEC / 60;
@@ -19,3 +20,10 @@ export const sessionFormSchema = sessionInputSchema
   .extend({ minutes: minutesFieldSchema });
 export type SessionFormValues = z.input<typeof sessionFormSchema>;
 export type SessionEntry = z.output<typeof sessionFormSchema>;
+
+/** The timer's summary. `corrections` has an entry for each run long enough to question. */
+export const summaryFormSchema = sessionInputSchema.pick({ note: true, mood: true }).extend({
+  corrections: z.array(z.object({ sessionId: idSchema, minutes: minutesFieldSchema })),
+});
+export type SummaryFormValues = z.input<typeof summaryFormSchema>;
+export type SummaryEntry = z.output<typeof summaryFormSchema>;

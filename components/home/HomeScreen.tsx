@@ -1,15 +1,24 @@
-import { ProfileButton } from "@/components/navigation/ProfileButton";
 import { ConnectionBanner } from "@/components/sync/ConnectionBanner";
+import { RefusedWritesBanner } from "@/components/sync/RefusedWritesBanner";
+import { JournalLink, MetronomeLink, QuickLogLink, TunerLink } from "@/components/timer/QuickLinks";
+import { Row } from "@/components/ui/Row";
 import { Screen } from "@/components/ui/Screen";
-import { TabHeader } from "@/components/ui/TabHeader";
-import { useOwnProfile } from "@/hooks/usePracticeLog";
-import { getFirstName } from "@/utils/labels";
+
+import { HomeHeader } from "./HomeHeader";
+import { TodayCard } from "./TodayCard";
 
 export function HomeScreen() {
-  const title = `Welcome, ${getFirstName(useOwnProfile().displayName)}`;
   return (
-    <Screen header={<TabHeader title={title} actions={<ProfileButton />} />}>
+    <Screen header={<HomeHeader />}>
       <ConnectionBanner />
+      <RefusedWritesBanner />
+      <TodayCard />
+      <Row gap="sm" hasEqualWidths>
+        <QuickLogLink />
+        <TunerLink />
+        <MetronomeLink />
+        <JournalLink />
+      </Row>
     </Screen>
   );
 }

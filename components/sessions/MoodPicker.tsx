@@ -1,19 +1,19 @@
-import Annoyed from "lucide-react-native/icons/annoyed";
-import Frown from "lucide-react-native/icons/frown";
-import Laugh from "lucide-react-native/icons/laugh";
-import Meh from "lucide-react-native/icons/meh";
-import Smile from "lucide-react-native/icons/smile";
+import FaceExpressionless from "lucide-react-native/icons/face-expressionless";
+import FaceSlightlyFrowning from "lucide-react-native/icons/face-slightly-frowning";
+import FaceGrinning from "lucide-react-native/icons/face-grinning";
+import FaceNeutral from "lucide-react-native/icons/face-neutral";
+import FaceSlightlySmiling from "lucide-react-native/icons/face-slightly-smiling";
 
 import { ActionTile } from "@/components/ui/ActionTile";
 import { Row } from "@/components/ui/Row";
 import { Section } from "@/components/ui/Section";
 
 export const MOODS = [
-  { value: 1, label: "Hard", icon: Frown },
-  { value: 2, label: "Slow", icon: Annoyed },
-  { value: 3, label: "Okay", icon: Meh },
-  { value: 4, label: "Good", icon: Smile },
-  { value: 5, label: "Great", icon: Laugh },
+  { value: 1, label: "Hard", icon: FaceSlightlyFrowning },
+  { value: 2, label: "Slow", icon: FaceExpressionless },
+  { value: 3, label: "Okay", icon: FaceNeutral },
+  { value: 4, label: "Good", icon: FaceSlightlySmiling },
+  { value: 5, label: "Great", icon: FaceGrinning },
 ];
 
 type MoodPickerProps = { value: number | null; onChange: (mood: number | null) => void };

@@ -1,16 +1,15 @@
 import { type Control, useController } from "react-hook-form";
 
 import { PieceField } from "@/components/pieces/PieceField";
-import { FormTextField } from "@/components/ui/FormTextField";
 import { Section } from "@/components/ui/Section";
 import { SegmentedControl } from "@/components/ui/SegmentedControl";
 import type { LocalDate } from "@/types/common";
-import { MAX_NOTE_LENGTH } from "@/types/session";
 import type { SessionEntry, SessionFormValues } from "@/types/sessionForm";
 
 import { DateChoice } from "./DateChoice";
 import { MinutesField } from "./MinutesField";
 import { MoodPicker } from "./MoodPicker";
+import { NoteField } from "./NoteField";
 
 const MINUTE_OPTIONS = ["10", "15", "20", "30", "45", "60"].map((minutes) => ({
   value: minutes,
@@ -57,15 +56,7 @@ export function SessionFields({ control, originalDate }: SessionFieldsProps) {
         <PieceField value={piece.value} onChange={piece.onChange} />
       </Section>
       <MoodPicker value={mood.value} onChange={mood.onChange} />
-      <FormTextField
-        control={control}
-        name="note"
-        label="Note"
-        isLabelHidden
-        multiline
-        placeholder="A note for next time (only you see it)"
-        maxCharacters={MAX_NOTE_LENGTH}
-      />
+      <NoteField control={control} name="note" />
     </>
   );
 }

@@ -1,0 +1,20 @@
+import { Card } from "@/components/ui/Card";
+import { Text } from "@/components/ui/Text";
+import { useRecentSessions } from "@/hooks/usePracticeLog";
+import { useToday } from "@/hooks/useToday";
+import { formatRelativeDate } from "@/utils/formatDate";
+
+export function LastNoteCard({ pieceId }: { pieceId: string }) {
+  const today = useToday();
+  const session = useRecentSessions().find((session) => session.pieceId === pieceId && session.note !== null);
+  if (!session) return null;
+
+  return (
+    <Card gap="xs" paddingVertical="md">
+      <Text variant="label" tone="faint">
+        Your note from {formatRelativeDate(session.localDate, today)}
+      </Text>
+      <Text variant="supporting">{session.note}</Text>
+    </Card>
+  );
+}

@@ -1,0 +1,67 @@
+import Maximize2 from "lucide-react-native/icons/maximize-2";
+import Minimize2 from "lucide-react-native/icons/minimize-2";
+import { StyleSheet } from "react-native";
+
+import { Column } from "@/components/ui/Column";
+import { IconButton } from "@/components/ui/IconButton";
+import { Row } from "@/components/ui/Row";
+import { Screen } from "@/components/ui/Screen";
+import { Text } from "@/components/ui/Text";
+import { useFullScreen } from "@/hooks/timer/useFullScreen";
+import { useKeepScreenAwake } from "@/hooks/timer/useKeepScreenAwake";
+import { useTimerSetup } from "@/hooks/timer/useTimer";
+import { usePiece } from "@/hooks/usePracticeLog";
+import type { TimerRun } from "@/types/timer";
+
+import { JournalLink, MetronomeLink, TunerLink } from "./QuickLinks";
+import { RunClock } from "./RunClock";
+import { RunControls } from "./RunControls";
+
+export function RunScreen({ run }: { run: TimerRun }) {
+  const { pieceId, goal, targetMin } = useTimerSetup();
+  const piece = usePiece(pieceId);
+  const { isFullScreen, toggleFullScreen } = useFullScreen();
+  useKeepScreenAwake(!run.paused);
+
+  const header = (
+    <Row gap="md" paddingVertical="sm">
+      <Row isFlexible />
+      <IconButton
+        variant="framed"
+        icon={isFullScreen ? Minimize2 : Maximize2}
+        label={isFullScreen ? "Exit full screen" : "Full screen"}
+        onPress={toggleFullScreen}
+      />
+    </Row>
+  );
+
+  return (
+    <Screen header={header}>
+      <Column gap="lg" justify="around" style={styles.content}>
+        <Column gap="xxs">
+          <Text role="heading" variant="subtitle" align="center" numberOfLines={2}>
+            {piece?.title ?? "Free practice"}
+          </Text>
+          {goal !== null && (
+            <Text tone="muted" align="center">
+              {goal}
+            </Text>
+          )}
+        </Column>
+        <RunClock key={run.sessionId} run={run} targetMin={targetMin} isFullScreen={isFullScreen} />
+        <RunControls isPaused={run.paused} />
+      </Column>
+      {!isFullScreen && (
+        <Row gap="sm" hasEqualWidths>
+          <TunerLink />
+          <MetronomeLink />
+          <JournalLink />
+        </Row>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1 },
+});

@@ -1,0 +1,63 @@
+import Play from "lucide-react-native/icons/play";
+import { Controller, useController } from "react-hook-form";
+
+import { ProfileButton } from "@/components/navigation/ProfileButton";
+import { PieceField } from "@/components/pieces/PieceField";
+import { Button } from "@/components/ui/Button";
+import { Column } from "@/components/ui/Column";
+import { FormTextField } from "@/components/ui/FormTextField";
+import { Row } from "@/components/ui/Row";
+import { Screen } from "@/components/ui/Screen";
+import { Section } from "@/components/ui/Section";
+import { TabHeader } from "@/components/ui/TabHeader";
+import { useTimerSetupForm } from "@/hooks/timer/useTimerSetupForm";
+import { MAX_GOAL_LENGTH } from "@/types/session";
+
+import { LastNoteCard } from "./LastNoteCard";
+import { MetronomeLink, QuickLogLink, TunerLink } from "./QuickLinks";
+import { RecentPieceChips } from "./RecentPieceChips";
+import { TargetField } from "./TargetField";
+
+export function SetupScreen() {
+  const { control, startRun } = useTimerSetupForm();
+  const { field: piece } = useController({ control, name: "pieceId" });
+
+  return (
+    <Screen
+      header={<TabHeader title="Practice" actions={<ProfileButton />} />}
+      footer={<Button label="Start" icon={Play} isIconFilled onPress={startRun} />}
+    >
+      <Section title="Piece">
+        <PieceField value={piece.value} onChange={piece.onChange} />
+      </Section>
+      <RecentPieceChips selectedPieceId={piece.value} onSelect={piece.onChange} />
+      {piece.value !== null && <LastNoteCard pieceId={piece.value} />}
+      <Section title="Goal">
+        <FormTextField
+          control={control}
+          name="goal"
+          label="Goal"
+          isLabelHidden
+          placeholder="One thing to work on (optional)"
+          returnKeyType="done"
+          maxCharacters={MAX_GOAL_LENGTH}
+        />
+      </Section>
+      <Section title="Target">
+        <Controller
+          control={control}
+          name="targetMin"
+          render={({ field, fieldState }) => (
+            <TargetField value={field.value} error={fieldState.error?.message} onChange={field.onChange} />
+          )}
+        />
+      </Section>
+      <Column isFlexible />
+      <Row gap="sm" hasEqualWidths>
+        <TunerLink />
+        <MetronomeLink />
+        <QuickLogLink />
+      </Row>
+    </Screen>
+  );
+}
