@@ -15,8 +15,9 @@ export type TimerSetup = z.infer<typeof timerSetupSchema>;
 
 export const EMPTY_TIMER_SETUP: TimerSetup = { pieceId: null, goal: null, targetMin: null, sparkId: null };
 
-export const timerSetupFormSchema = timerSetupSchema.extend({ targetMin: minutesFieldSchema.nullable() });
-export type TimerSetupFormValues = z.input<typeof timerSetupFormSchema>;
+export const timerSetupFormSchema = timerSetupSchema
+  .pick({ goal: true })
+  .extend({ targetMin: minutesFieldSchema.nullable() });
 
 const timerRunSchema = z.object({
   /** Fixed at the start, so that saving the run twice writes one session. */
@@ -39,7 +40,6 @@ const timerSeriesSchema = z.object({
   /** The badges that the user had at Start. The summary announces any other. */
   initialBadgeCodes: z.array(z.string()),
 });
-export type TimerSeries = z.infer<typeof timerSeriesSchema>;
 
 export const timerStateSchema = z.object({
   /** Describes `run`, or else the next run. */
@@ -50,4 +50,4 @@ export const timerStateSchema = z.object({
 });
 export type TimerState = z.infer<typeof timerStateSchema>;
 
-export const EMPTY_TIMER_SERIES: TimerSeries = { sessionIds: [], initialBadgeCodes: [] };
+export const EMPTY_TIMER_SERIES: TimerState["series"] = { sessionIds: [], initialBadgeCodes: [] };

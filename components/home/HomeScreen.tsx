@@ -1,10 +1,14 @@
+import { MetronomeTile } from "@/components/metronome/MetronomeTile";
+import { QuickLogTile } from "@/components/quickLog/QuickLogTile";
+import { SparkCard } from "@/components/spark/SparkCard";
 import { ConnectionBanner } from "@/components/sync/ConnectionBanner";
 import { RefusedWritesBanner } from "@/components/sync/RefusedWritesBanner";
-import { JournalLink, MetronomeLink, QuickLogLink, TunerLink } from "@/components/timer/QuickLinks";
+import { TunerTile } from "@/components/tuner/TunerTile";
 import { Row } from "@/components/ui/Row";
 import { Screen } from "@/components/ui/Screen";
 
 import { HomeHeader } from "./HomeHeader";
+import { JournalTile } from "./JournalTile";
 import { TodayCard } from "./TodayCard";
 
 export function HomeScreen() {
@@ -13,11 +17,12 @@ export function HomeScreen() {
       <ConnectionBanner />
       <RefusedWritesBanner />
       <TodayCard />
+      <SparkCard />
       <Row gap="sm" hasEqualWidths>
-        <QuickLogLink />
-        <TunerLink />
-        <MetronomeLink />
-        <JournalLink />
+        <QuickLogTile />
+        <TunerTile />
+        <MetronomeTile />
+        <JournalTile />
       </Row>
     </Screen>
   );

@@ -1,5 +1,4 @@
-import Award from "lucide-react-native/icons/award";
-
+import { getBadgeIcon } from "@/components/badges/badgeIcons";
 import { Card } from "@/components/ui/Card";
 import { Column } from "@/components/ui/Column";
 import { IconDisc } from "@/components/ui/IconDisc";
@@ -11,7 +10,7 @@ export function NewBadgeCards() {
   return useNewBadges().map((badge) => (
     <Card key={badge.code} accessible variant="featured" paddingVertical="md">
       <Row gap="md">
-        <IconDisc icon={Award} />
+        <IconDisc icon={getBadgeIcon(badge)} />
         <Column isFlexible>
           <Text variant="label" tone="accent">
             New badge

@@ -1,12 +1,12 @@
 import { Card } from "@/components/ui/Card";
 import { Text } from "@/components/ui/Text";
-import { useRecentSessions } from "@/hooks/usePracticeLog";
+import { useLastNote } from "@/hooks/history/useLastNote";
 import { useToday } from "@/hooks/useToday";
 import { formatRelativeDate } from "@/utils/formatDate";
 
-export function LastNoteCard({ pieceId }: { pieceId: string }) {
+export function LastNoteCard({ pieceId }: { pieceId: string | null }) {
   const today = useToday();
-  const session = useRecentSessions().find((session) => session.pieceId === pieceId && session.note !== null);
+  const session = useLastNote(pieceId);
   if (!session) return null;
 
   return (

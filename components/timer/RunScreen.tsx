@@ -2,6 +2,9 @@ import Maximize2 from "lucide-react-native/icons/maximize-2";
 import Minimize2 from "lucide-react-native/icons/minimize-2";
 import { StyleSheet } from "react-native";
 
+import { JournalTile } from "@/components/home/JournalTile";
+import { MetronomeTile } from "@/components/metronome/MetronomeTile";
+import { TunerTile } from "@/components/tuner/TunerTile";
 import { Column } from "@/components/ui/Column";
 import { IconButton } from "@/components/ui/IconButton";
 import { Row } from "@/components/ui/Row";
@@ -13,7 +16,6 @@ import { useTimerSetup } from "@/hooks/timer/useTimer";
 import { usePiece } from "@/hooks/usePracticeLog";
 import type { TimerRun } from "@/types/timer";
 
-import { JournalLink, MetronomeLink, TunerLink } from "./QuickLinks";
 import { RunClock } from "./RunClock";
 import { RunControls } from "./RunControls";
 
@@ -53,9 +55,9 @@ export function RunScreen({ run }: { run: TimerRun }) {
       </Column>
       {!isFullScreen && (
         <Row gap="sm" hasEqualWidths>
-          <TunerLink />
-          <MetronomeLink />
-          <JournalLink />
+          <TunerTile />
+          <MetronomeTile />
+          <JournalTile />
         </Row>
       )}
     </Screen>

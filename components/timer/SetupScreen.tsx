@@ -1,8 +1,11 @@
 import Play from "lucide-react-native/icons/play";
-import { Controller, useController } from "react-hook-form";
+import { Controller } from "react-hook-form";
 
+import { MetronomeTile } from "@/components/metronome/MetronomeTile";
 import { ProfileButton } from "@/components/navigation/ProfileButton";
 import { PieceField } from "@/components/pieces/PieceField";
+import { QuickLogTile } from "@/components/quickLog/QuickLogTile";
+import { TunerTile } from "@/components/tuner/TunerTile";
 import { Button } from "@/components/ui/Button";
 import { Column } from "@/components/ui/Column";
 import { FormTextField } from "@/components/ui/FormTextField";
@@ -14,13 +17,11 @@ import { useTimerSetupForm } from "@/hooks/timer/useTimerSetupForm";
 import { MAX_GOAL_LENGTH } from "@/types/session";
 
 import { LastNoteCard } from "./LastNoteCard";
-import { MetronomeLink, QuickLogLink, TunerLink } from "./QuickLinks";
 import { RecentPieceChips } from "./RecentPieceChips";
 import { TargetField } from "./TargetField";
 
 export function SetupScreen() {
-  const { control, startRun } = useTimerSetupForm();
-  const { field: piece } = useController({ control, name: "pieceId" });
+  const { control, pieceId, selectPiece, startRun } = useTimerSetupForm();
 
   return (
     <Screen
@@ -28,10 +29,10 @@ export function SetupScreen() {
       footer={<Button label="Start" icon={Play} isIconFilled onPress={startRun} />}
     >
       <Section title="Piece">
-        <PieceField value={piece.value} onChange={piece.onChange} />
+        <PieceField value={pieceId} onChange={selectPiece} />
       </Section>
-      <RecentPieceChips selectedPieceId={piece.value} onSelect={piece.onChange} />
-      {piece.value !== null && <LastNoteCard pieceId={piece.value} />}
+      <RecentPieceChips selectedPieceId={pieceId} onSelect={selectPiece} />
+      <LastNoteCard pieceId={pieceId} />
       <Section title="Goal">
         <FormTextField
           control={control}
@@ -54,9 +55,9 @@ export function SetupScreen() {
       </Section>
       <Column isFlexible />
       <Row gap="sm" hasEqualWidths>
-        <TunerLink />
-        <MetronomeLink />
-        <QuickLogLink />
+        <TunerTile />
+        <MetronomeTile />
+        <QuickLogTile />
       </Row>
     </Screen>
   );

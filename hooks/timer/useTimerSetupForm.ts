@@ -8,16 +8,22 @@ import { timerSetupFormSchema } from "@/types/timer";
 
 import { useTimerSetup } from "./useTimer";
 
-/** The form follows the stored setup, so accepting a Spark refills it. */
+/** The form follows the stored setup, so accepting a Spark refills it. The piece is stored at once for the Metronome. */
 export function useTimerSetupForm() {
   const { haptics } = useServices().device;
   const { timer } = useStores();
   const setup = useTimerSetup();
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(timerSetupFormSchema),
-    values: { ...setup, targetMin: setup.targetMin === null ? null : String(setup.targetMin) },
+    values: { goal: setup.goal, targetMin: setup.targetMin === null ? null : String(setup.targetMin) },
   });
+  const prefill = useAction(timer.prefillSetup);
   const start = useAction(timer.start, { onSuccess: () => haptics.playLightImpact() });
 
-  return { control, startRun: handleSubmit((values) => start.mutate(values)) };
+  return {
+    control,
+    pieceId: setup.pieceId,
+    selectPiece: (pieceId: string | null) => prefill.mutate({ pieceId }),
+    startRun: handleSubmit((values) => start.mutate(values)),
+  };
 }
