@@ -1,5 +1,7 @@
 import { MetronomeTile } from "@/components/metronome/MetronomeTile";
 import { QuickLogTile } from "@/components/quickLog/QuickLogTile";
+import { PasskeyOffer } from "@/components/settings/PasskeyOffer";
+import { TimeZoneOffer } from "@/components/settings/TimeZoneOffer";
 import { SparkCard } from "@/components/spark/SparkCard";
 import { ConnectionBanner } from "@/components/sync/ConnectionBanner";
 import { RefusedWritesBanner } from "@/components/sync/RefusedWritesBanner";
@@ -18,6 +20,8 @@ export function HomeScreen() {
       <RefusedWritesBanner />
       <TodayCard />
       <SparkCard />
+      <TimeZoneOffer />
+      <PasskeyOffer />
       <Row gap="sm" hasEqualWidths>
         <QuickLogTile />
         <TunerTile />
