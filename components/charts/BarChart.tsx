@@ -23,7 +23,7 @@ export interface Bar {
 
 type BarChartProps = {
   bars: readonly Bar[];
-  highlightedKey: string;
+  highlightedKey: string | undefined;
   onSelect: (key: string) => void;
 };
 
