@@ -9,7 +9,7 @@ const MAX_SEED_HARMONIC = 10;
 const BASE_TOLERANCE_HZ = 3;
 const RELATIVE_TOLERANCE = 0.01;
 /** Upper limit of the tolerance, as a fraction of the fundamental. */
-const MAX_TOLERANCE_FRACTION = 0.2;
+const MAX_TOLERANCE_FRACTION = 0.25;
 /** Higher harmonics count less, so a subharmonic that explains the same peaks has a lower salience. */
 const HARMONIC_DECAY_EXPONENT = 0.22;
 /** A partial counts less when the harmonics directly below it are absent. */

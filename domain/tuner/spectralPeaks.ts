@@ -2,6 +2,7 @@ import type { Spectrum } from "./spectrum";
 
 const MIN_PEAK_HZ = 24;
 const NOISE_BAND_BIN_COUNT = 32;
+const NOISE_STEP_BIN_COUNT = 8;
 /** A low quantile, because the partials of a bass note occupy most bins of a band. */
 const NOISE_QUANTILE = 0.2;
 /** Ratio of a peak's magnitude to the noise floor below which the peak is ignored. */
@@ -23,17 +24,21 @@ export interface SpectralPeak {
   weight: number;
 }
 
-function getBandFloor(magnitudes: Float64Array, startBin: number, endBin: number): number {
-  const sortedBand = magnitudes.slice(Math.max(0, startBin), endBin).sort();
-  return sortedBand[Math.floor(NOISE_QUANTILE * sortedBand.length)] ?? 0;
+/** Element `index` is the floor of the band that ends at bin `index * NOISE_STEP_BIN_COUNT`. */
+function estimateBandFloors(magnitudes: Float64Array): number[] {
+  const bandFloors: number[] = [];
+  for (let endBin = 0; endBin < magnitudes.length + NOISE_BAND_BIN_COUNT; endBin += NOISE_STEP_BIN_COUNT) {
+    const sortedBand = magnitudes.slice(Math.max(0, endBin - NOISE_BAND_BIN_COUNT), endBin).sort();
+    bandFloors.push(sortedBand[Math.floor(NOISE_QUANTILE * sortedBand.length)] ?? 0);
+  }
+  return bandFloors;
 }
 
 /** Takes the higher of the floors below and above `bin`, so that the edge of a noise band is not a peak. */
-function estimateNoiseFloor(magnitudes: Float64Array, bin: number): number {
-  return Math.max(
-    getBandFloor(magnitudes, bin - NOISE_BAND_BIN_COUNT, bin),
-    getBandFloor(magnitudes, bin + 1, bin + 1 + NOISE_BAND_BIN_COUNT),
-  );
+function getNoiseFloor(bandFloors: number[], bin: number): number {
+  const lowerIndex = Math.round(bin / NOISE_STEP_BIN_COUNT);
+  const upperIndex = lowerIndex + NOISE_BAND_BIN_COUNT / NOISE_STEP_BIN_COUNT;
+  return Math.max(bandFloors[lowerIndex] ?? 0, bandFloors[upperIndex] ?? 0);
 }
 
 /** Returns the vertex of the parabola through three log magnitudes, in bins from the center one. */
@@ -45,6 +50,7 @@ function getVertexOffset(left: number, center: number, right: number): number {
 
 /** Returns the strongest peaks above the local noise floor, in ascending order of frequency. */
 export function findSpectralPeaks({ magnitudes, binWidthHz }: Spectrum): SpectralPeak[] {
+  const bandFloors = estimateBandFloors(magnitudes);
   const minMagnitude = MIN_RELATIVE_MAGNITUDE * Math.max(...magnitudes);
   const peaks: SpectralPeak[] = [];
 
@@ -57,7 +63,7 @@ export function findSpectralPeaks({ magnitudes, binWidthHz }: Spectrum): Spectra
     // A side lobe of the window has a larger lobe within two bins.
     if (magnitude < (magnitudes[bin - 2] ?? 0) || magnitude < (magnitudes[bin + 2] ?? 0)) continue;
 
-    const noiseFloor = estimateNoiseFloor(magnitudes, bin);
+    const noiseFloor = getNoiseFloor(bandFloors, bin);
     const excessMagnitude = magnitude - MIN_PEAK_SNR * noiseFloor;
     if (excessMagnitude <= 0) continue;
     const frequencyHz = (bin + getVertexOffset(left, magnitude, right)) * binWidthHz;
