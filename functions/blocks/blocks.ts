@@ -12,7 +12,7 @@ function getBlockReference(firestore: Firestore, blockerId: string, blockedId: s
   return firestore.doc(`blocks/${blockerId}_${blockedId}`);
 }
 
-/** Hides the two users from each other and ends their buddy link, in one transaction. */
+/** Hides the two users from each other and ends their buddy link and shared streak, in one transaction. */
 export function createBlock(
   { firestore, clock }: FunctionDependencies,
   blockerId: string,

@@ -4,14 +4,16 @@ import { getBuddyRelation } from "@/domain/buddies";
 import { getPairId } from "@/domain/pairId";
 import { fetchAccount, isDeletedAccount } from "@/functions/shared/accounts";
 import { parseOptionalDocument } from "@/functions/shared/documents";
+import { fetchSharedStreak, writeEndedStreak } from "@/functions/sharedStreaks/sharedStreakDocuments";
 import type { Account } from "@/types/account";
 import { AppError } from "@/types/appError";
 import type { Buddy, BuddyListEntry } from "@/types/buddy";
 import { type Profile, profileSchema } from "@/types/profile";
+import type { SharedStreak } from "@/types/sharedStreak";
 
 import { fetchBuddy } from "./buddyQueries";
 
-export interface PairMember {
+interface PairMember {
   uid: string;
   account: Account | null;
   profile: Profile | null;
@@ -22,6 +24,7 @@ export interface BuddyPair {
   actor: PairMember;
   other: PairMember;
   buddy: Buddy | null;
+  sharedStreak: SharedStreak | null;
 }
 
 async function fetchPairMember(
@@ -43,12 +46,13 @@ export async function fetchBuddyPair(
   otherId: string,
 ): Promise<BuddyPair> {
   if (actorId === otherId) throw new AppError("invalidInput", `userId ${otherId} is the caller`);
-  const [actor, other, buddy] = await Promise.all([
+  const [actor, other, buddy, sharedStreak] = await Promise.all([
     fetchPairMember(firestore, transaction, actorId),
     fetchPairMember(firestore, transaction, otherId),
     fetchBuddy(firestore, actorId, otherId, transaction),
+    fetchSharedStreak(firestore, transaction, getPairId(actorId, otherId)),
   ]);
-  return { actor, other, buddy };
+  return { actor, other, buddy, sharedStreak };
 }
 
 function getListEntry(buddy: Buddy, ownerId: string, profile: Profile | null): BuddyListEntry | null {
@@ -56,15 +60,16 @@ function getListEntry(buddy: Buddy, ownerId: string, profile: Profile | null): B
   return relation === null || profile === null ? null : { relation, profile, createdAt: buddy.createdAt };
 }
 
-/** The only writer of buddies/{pairId}, so that both buddy lists always agree with it. */
+/** The only writer of buddies/{pairId}, so that both buddy lists and the shared streak always agree with it. */
 export function writeBuddy(
   firestore: Firestore,
   transaction: Transaction,
-  { actor, other, buddy }: BuddyPair,
+  { actor, other, buddy, sharedStreak }: BuddyPair,
   nextBuddy: Buddy | null,
 ): void {
   if (nextBuddy === null || nextBuddy === buddy) return;
   transaction.set(firestore.doc(`buddies/${getPairId(actor.uid, other.uid)}`), nextBuddy);
+  if (nextBuddy.status === "removed") writeEndedStreak(firestore, transaction, sharedStreak);
 
   for (const [owner, listed] of [
     [actor, other],

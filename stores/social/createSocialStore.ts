@@ -1,15 +1,22 @@
-import { createStore } from "zustand/vanilla";
+import { z } from "zod";
 
-import type { ReadonlyStore } from "@/stores/readonlyStore";
 import type { StoreContext } from "@/stores/storeContext";
-import { type BuddyList, EMPTY_BUDDY_LIST } from "@/types/buddy";
+import { type BuddyList, buddyListSchema, EMPTY_BUDDY_LIST } from "@/types/buddy";
+import { type SharedStreak, sharedStreakSchema } from "@/types/sharedStreak";
 
-/** The user's buddies and requests. `buddyList` is null until its first server snapshot. */
-export async function createSocialStore({ services: { api }, uid, keepSubscribed }: StoreContext) {
-  const store = createStore<BuddyList | null>(() => null);
+/** The user's buddies, requests and shared streaks, cached for offline use. `buddyList` is null until loaded. */
+export async function createSocialStore({ services: { api }, uid, loadStore, keepSubscribed }: StoreContext) {
+  const [buddyList, sharedStreaks] = await Promise.all([
+    loadStore("cache/buddyList", buddyListSchema.nullable(), null),
+    loadStore("cache/sharedStreaks", z.array(sharedStreakSchema), []),
+  ]);
+
   keepSubscribed<BuddyList | null>((observer) => api.buddies.subscribeToBuddyList(uid, observer), {
-    onValue: (value) => store.setState(value ?? EMPTY_BUDDY_LIST, true),
+    onValue: (value) => void buddyList.update(() => value ?? EMPTY_BUDDY_LIST),
   });
-  const buddyList: ReadonlyStore<BuddyList | null> = store;
-  return { buddyList };
+  keepSubscribed<SharedStreak[]>((observer) => api.sharedStreaks.subscribeToSharedStreaks(uid, observer), {
+    onValue: (value) => void sharedStreaks.update(() => value),
+  });
+
+  return { buddyList, sharedStreaks };
 }
