@@ -1,0 +1,1 @@
+export { BuddiesScreen as default } from "@/components/buddies/BuddiesScreen";
