@@ -23,7 +23,8 @@ type ListProps<Item> = Pick<
   skeleton?: ReactElement;
   /** Fills the list while `items` is empty; otherwise it follows the last row and suspends paging. */
   errorMessage?: string | null;
-  onRetry: () => void;
+  /** Required with `errorMessage`. */
+  onRetry?: () => void;
   onRefresh?: () => void;
   isRefreshing?: boolean;
   /** Pass it only while another page exists. */
@@ -56,14 +57,14 @@ export function List<Item>({
 }: ListProps<Item>) {
   function renderPlaceholder() {
     if (isLoading) return skeleton;
-    if (errorMessage) return <ErrorState message={errorMessage} onRetry={onRetry} />;
+    if (errorMessage && onRetry) return <ErrorState message={errorMessage} onRetry={onRetry} />;
     return emptyState;
   }
 
   function renderFooter() {
     if (items.length === 0) return null;
     if (isLoadingMore) return <ActivityIndicator aria-label="Loading more" color={colors.accent} />;
-    if (errorMessage)
+    if (errorMessage && onRetry)
       return <Banner message={errorMessage} action={{ label: "Try again", onPress: onRetry }} />;
     return null;
   }

@@ -1,16 +1,18 @@
 import type { FunctionDependencies } from "@/functions/shared/dependencies";
 
+import { seedBuddies } from "./seedBuddies";
+import { type SeededDemoMusicians, seedDemoMusicians } from "./seedDemoMusicians";
 import { seedPracticeHistory } from "./seedPracticeHistory";
 import { type SeededUser, seedUser } from "./seedUser";
 import { TEST_LOGINS, type TestLogin } from "./testLogins";
 
-export type SeededUsers = Record<keyof typeof TEST_LOGINS, SeededUser>;
+export type SeededUsers = Record<keyof typeof TEST_LOGINS, SeededUser> & SeededDemoMusicians;
 
 /** Adds one feature's sample data for the test logins. */
 export type SeedStep = (dependencies: FunctionDependencies, users: SeededUsers) => Promise<void>;
 
-/** Run in this order, after the test logins and their practice history exist. */
-const SEED_STEPS: SeedStep[] = [];
+/** Run in this order, after the test logins, the demo musicians and their practice history exist. */
+const SEED_STEPS: SeedStep[] = [seedBuddies];
 
 async function seedTestLogin(dependencies: FunctionDependencies, login: TestLogin): Promise<SeededUser> {
   // In this computer's zone, Home does not offer to switch zones.
@@ -29,6 +31,7 @@ export async function seedDatabase(dependencies: FunctionDependencies): Promise<
     maya: await seedTestLogin(dependencies, TEST_LOGINS.maya),
     theo: await seedTestLogin(dependencies, TEST_LOGINS.theo),
     ines: await seedTestLogin(dependencies, TEST_LOGINS.ines),
+    ...(await seedDemoMusicians(dependencies)),
   };
   for (const seedStep of SEED_STEPS) await seedStep(dependencies, users);
 }

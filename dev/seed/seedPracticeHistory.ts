@@ -35,7 +35,11 @@ function isPracticeDay(daysAgo: number, streakDayCount: number): boolean {
 export async function seedPracticeHistory(
   firestore: Firestore,
   { uid, settings: { timeZone } }: SeededUser,
-  { pieces, streakDayCount, historyDayCount }: TestLogin,
+  {
+    pieces,
+    streakDayCount,
+    historyDayCount,
+  }: Pick<TestLogin, "pieces" | "streakDayCount" | "historyDayCount">,
   now: Date,
 ): Promise<void> {
   const today = toLocalDate(now, timeZone);

@@ -33,7 +33,7 @@ function useBlockChange<Input>(changeBlock: (input: Input) => Promise<boolean>) 
 /** Asks first. The result is false when the user cancels. */
 export function useBlockUser() {
   const { api } = useServices();
-  const { showToast } = useToast();
+  const showToast = useToast();
   const confirm = useConfirm();
 
   return useBlockChange(async ({ id, displayName }: Pick<Profile, "id" | "displayName">) => {

@@ -8,7 +8,7 @@ import { getFirstName } from "@/utils/labels";
 /** The buddy actions on one other user. Their results reach the screens through the buddy list's listener. */
 export function useBuddyActions({ id, displayName }: Profile) {
   const { api, device } = useServices();
-  const { showToast } = useToast();
+  const showToast = useToast();
   const confirm = useConfirm();
   const firstName = getFirstName(displayName);
 

@@ -64,7 +64,7 @@ test("a request sent twice notifies its addressee once", async () => {
     createTestUser(),
   ]);
   const token = randomUUID();
-  await ben.api.pushTokens.registerPushToken(token);
+  await ben.api.pushTokens.registerToken(token);
 
   await ana.api.buddies.requestBuddy(ben.uid);
   await ana.api.buddies.requestBuddy(ben.uid);

@@ -53,7 +53,7 @@ async function createBrokenStreak() {
 
 async function registerToken({ api }: TestUser) {
   const token = randomUUID();
-  await api.pushTokens.registerPushToken(token);
+  await api.pushTokens.registerToken(token);
   return token;
 }
 
