@@ -10,6 +10,7 @@ import { Fragment } from "react";
 
 import { Banner } from "@/components/ui/Banner";
 import { Card } from "@/components/ui/Card";
+import { Column } from "@/components/ui/Column";
 import { Divider } from "@/components/ui/Divider";
 import { FieldMessage } from "@/components/ui/FieldMessage";
 import { ListRow } from "@/components/ui/ListRow";
@@ -41,15 +42,13 @@ export function NotificationSettingsScreen() {
   return (
     <Screen header={<StackHeader title="Notifications" />} gap="lg">
       {isDenied && (
-        <Card paddingVertical="xs">
-          <PermissionDeniedState
-            isCompact
-            icon={BellOff}
-            title="Notifications are off"
-            message="Allow them for Sostenuto in your phone’s settings to get reminders and hear from buddies."
-            onOpenSettings={settings.openSystemSettings}
-          />
-        </Card>
+        <PermissionDeniedState
+          isCompact
+          icon={BellOff}
+          title="Notifications are off"
+          message="Allow them in your phone’s settings to get reminders and hear from buddies."
+          onOpenSettings={settings.openSystemSettings}
+        />
       )}
       {permission === "undetermined" && (
         <Banner
@@ -76,7 +75,11 @@ export function NotificationSettingsScreen() {
               <ListRow
                 icon={Clock}
                 title="Time"
-                trailing={<TimeField label="Reminder time" value={reminderTime} onChange={setReminderTime} />}
+                trailing={
+                  <Column paddingVertical="sm">
+                    <TimeField label="Reminder time" value={reminderTime} onChange={setReminderTime} />
+                  </Column>
+                }
               />
             </>
           )}

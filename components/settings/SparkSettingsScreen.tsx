@@ -1,3 +1,5 @@
+import Ban from "lucide-react-native/icons/ban";
+
 import { SPARK_TYPE_DETAILS } from "@/components/spark/sparkTypeDetails";
 import { Chip } from "@/components/ui/Chip";
 import { ChipGroup } from "@/components/ui/ChipGroup";
@@ -48,6 +50,7 @@ export function SparkSettingsScreen() {
             <Chip
               key={type}
               label={SPARK_TYPE_LABELS[type]}
+              icon={preferences.excludedSparkTypes.includes(type) ? Ban : undefined}
               aria-label={`Never suggest ${SPARK_TYPE_LABELS[type].toLowerCase()}`}
               isSelected={preferences.excludedSparkTypes.includes(type)}
               onPress={() => toggleType("excludedSparkTypes", type)}

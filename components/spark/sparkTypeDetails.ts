@@ -12,7 +12,7 @@ export const SPARK_TYPE_DETAILS: Record<SparkType, { icon: LucideIcon; descripti
   warmup: { icon: Sunrise, description: "Ease into your sound" },
   technique: { icon: Target, description: "One skill, up close" },
   repertoire: { icon: Music, description: "A piece to revisit" },
-  sightreading: { icon: Eye, description: "Something new to read" },
+  sightreading: { icon: Eye, description: "A fresh page" },
   theory: { icon: BookOpen, description: "Hear how music works" },
   challenge: { icon: Mountain, description: "A small adventure" },
 };

@@ -6,7 +6,8 @@ import { useToast } from "@/context/ToastContext";
 import { countUsedSwaps } from "@/domain/spark/sparkSchedule";
 import { useAction } from "@/hooks/useAction";
 import { useIsOnline } from "@/hooks/useConnection";
-import { MAX_SWAPS_PER_DAY, type Spark, type SparkStatus } from "@/types/spark";
+import { MAX_SWAPS_PER_DAY, type Spark } from "@/types/spark";
+import { EMPTY_TIMER_SETUP } from "@/types/timer";
 
 export function useSparkActions(spark: Spark) {
   const { connection, spark: sparkStore, timer } = useStores();
@@ -17,8 +18,13 @@ export function useSparkActions(spark: Spark) {
     account ? countUsedSwaps(account, spark.date) : 0,
   );
 
-  const swap = useAction(sparkStore.swapSpark);
-  const statusChange = useAction((status: SparkStatus) => sparkStore.setStatus(spark, status));
+  async function clearPrefill(): Promise<void> {
+    if (timer.getState().setup.sparkId === spark.date) await timer.prefillSetup(EMPTY_TIMER_SETUP);
+  }
+
+  const swap = useAction(sparkStore.swapSpark, { onSuccess: clearPrefill });
+  const dismissal = useAction(() => sparkStore.setStatus(spark, "dismissed"), { onSuccess: clearPrefill });
+  const restoration = useAction(() => sparkStore.setStatus(spark, "offered"));
   const acceptance = useAction(async () => {
     await sparkStore.setStatus(spark, "accepted");
     const { date, pieceId, title, minutes } = spark;
@@ -33,8 +39,8 @@ export function useSparkActions(spark: Spark) {
     isSwapping: swap.isPending,
     swapSpark: () => swap.mutate(),
     acceptSpark: () => acceptance.mutate(),
-    dismissSpark: () => statusChange.mutate("dismissed"),
-    restoreSpark: () => statusChange.mutate("offered"),
+    dismissSpark: () => dismissal.mutate(),
+    restoreSpark: () => restoration.mutate(),
   };
 }
 

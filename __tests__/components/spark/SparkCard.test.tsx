@@ -67,6 +67,16 @@ test("accepting never replaces a running timer", async () => {
   expect(stores.timer.getState().setup).toMatchObject({ goal: "Scales", sparkId: null });
 });
 
+test("dismissing an accepted Spark clears its prefill", async () => {
+  const { stores } = await renderCard({ serverSpark: createSpark({ status: "accepted" }) });
+  await act(() => stores.timer.prefillSetup({ sparkId: TEST_TODAY, goal: SPARK.title }));
+
+  await pressButton(/Daily Spark/);
+  await pressButton("Dismiss");
+
+  expect(stores.timer.getState().setup).toMatchObject({ sparkId: null, goal: null });
+});
+
 test("a dismissal can be undone", async () => {
   await renderCard();
   await pressButton(/Daily Spark/);
