@@ -5,6 +5,7 @@ import { openSettings, openURL } from "expo-linking";
 import { appState, type AppStateMonitor } from "./appState";
 import { type AudioDevice, createAudioDevice } from "./audio/createAudioDevice";
 import { type Connectivity, connectivity } from "./connectivity";
+import { type DatePicker, datePicker } from "./datePicker";
 import { type Haptics, haptics } from "./haptics";
 import { type KeepAwake, keepAwake } from "./keepAwake";
 import type { KeyValueStorage } from "./keyValueStorage";
@@ -20,6 +21,7 @@ export interface Device {
   appState: AppStateMonitor;
   audio: AudioDevice;
   connectivity: Connectivity;
+  datePicker: DatePicker;
   haptics: Haptics;
   keepAwake: KeepAwake;
   locale: Locale;
@@ -45,6 +47,7 @@ export function createDevice({ pushGateway, passkeys }: Pick<Device, "pushGatewa
     appState,
     audio,
     connectivity,
+    datePicker,
     haptics,
     keepAwake,
     locale,

@@ -5,21 +5,25 @@ import type { LocalDate, LocalTime } from "@/types/common";
 import type { Session } from "@/types/session";
 import type { SessionEntry, SummaryEntry } from "@/types/sessionForm";
 
-import { addDaysToDate, listDates, toInstant, toLocalDate, toLocalTime } from "./calendar";
+import { addDaysToDate, toInstant, toLocalDate, toLocalTime } from "./calendar";
 
 const LOGGABLE_PAST_DAY_COUNT = 7;
 const LONG_RUN_SEC = 3 * secondsInHour;
 const LATE_NIGHT_END_TIME: LocalTime = "04:00";
 
-/** The Quick log window: today and the 7 dates before it, the newest first. */
-export function listLoggableDates(today: LocalDate): LocalDate[] {
-  return listDates(addDaysToDate(today, -LOGGABLE_PAST_DAY_COUNT), LOGGABLE_PAST_DAY_COUNT + 1).reverse();
+export function getEarliestLoggableDate(today: LocalDate): LocalDate {
+  return addDaysToDate(today, -LOGGABLE_PAST_DAY_COUNT);
+}
+
+/** The Quick log window is today and the 7 dates before it. */
+export function isLoggableDate(date: LocalDate, today: LocalDate): boolean {
+  return date >= getEarliestLoggableDate(today) && date <= today;
 }
 
 /** A manual log has no start time, so one for today ends at `now` and an earlier one starts at noon. */
 function getManualStartedAt(localDate: LocalDate, durationSec: number, now: Date, timeZone: string): number {
   const today = toLocalDate(now, timeZone);
-  if (!listLoggableDates(today).includes(localDate)) {
+  if (!isLoggableDate(localDate, today)) {
     throw new AppError("invalidInput", `localDate ${localDate} is outside the Quick log window of ${today}`);
   }
   if (localDate < today) return toInstant(localDate, "12:00", timeZone).getTime();

@@ -18,9 +18,9 @@ import { WeekBars } from "./WeekBars";
 
 const RING_SIZE = 108;
 
-function StreakDetail({ streakStatus, longestStreakCount, weekDays, today }: TodayProgress) {
+function StreakDetail({ streakStatus, longestStreakCount, weekDays, today, dailyGoalMin }: TodayProgress) {
   if (streakStatus !== "notStarted" && streakStatus !== "lapsed")
-    return <WeekBars days={weekDays} today={today} />;
+    return <WeekBars days={weekDays} today={today} dailyGoalMin={dailyGoalMin} />;
   return (
     <Text variant="supporting" tone="muted">
       {streakStatus === "lapsed"
@@ -66,7 +66,7 @@ export function TodayCard() {
       </Row>
       {streakStatus === "atRisk" && (
         <Text variant="supporting" tone="muted">
-          Your streak is at risk. One minute today keeps it going.
+          Streak at risk. One minute keeps it going.
         </Text>
       )}
       <Button

@@ -1,3 +1,4 @@
+import { secondsInMinute } from "date-fns/constants";
 import { StyleSheet, View } from "react-native";
 
 import { Column } from "@/components/ui/Column";
@@ -22,8 +23,10 @@ function describeWeek(days: WeekDay[]): string {
   return [`${total} this week`, ...practicedDays].join(", ");
 }
 
-export function WeekBars({ days, today }: { days: WeekDay[]; today: LocalDate }) {
-  const longestSec = Math.max(...days.map((day) => day.durationSec));
+type WeekBarsProps = { days: WeekDay[]; today: LocalDate; dailyGoalMin: number };
+
+export function WeekBars({ days, today, dailyGoalMin }: WeekBarsProps) {
+  const fullBarSec = Math.max(dailyGoalMin * secondsInMinute, ...days.map((day) => day.durationSec));
 
   return (
     <Row accessible role="img" aria-label={describeWeek(days)} justify="between">
@@ -37,7 +40,7 @@ export function WeekBars({ days, today }: { days: WeekDay[]; today: LocalDate })
                 style={[
                   styles.bar,
                   date === today && styles.todayBar,
-                  { height: Math.max(MIN_BAR_HEIGHT, (durationSec / longestSec) * MAX_BAR_HEIGHT) },
+                  { height: Math.max(MIN_BAR_HEIGHT, (durationSec / fullBarSec) * MAX_BAR_HEIGHT) },
                 ]}
               />
             )}

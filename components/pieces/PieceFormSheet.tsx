@@ -1,6 +1,5 @@
-import type { ReactNode } from "react";
-
 import { Sheet } from "@/components/ui/Sheet";
+import { useGuardedClose } from "@/hooks/pieces/useGuardedClose";
 import type { Piece } from "@/types/piece";
 
 import { PieceForm } from "./PieceForm";
@@ -11,22 +10,22 @@ type PieceFormSheetProps = {
   /** The piece to edit. Without it, the sheet creates one. */
   piece?: Piece | null;
   onSaved?: (piece: Piece) => void;
-  /** Follows the form, as a Delete button does. */
-  children?: ReactNode;
 };
 
-export function PieceFormSheet({ isOpen, onClose, piece, onSaved, children }: PieceFormSheetProps) {
+export function PieceFormSheet({ isOpen, onClose, piece, onSaved }: PieceFormSheetProps) {
+  const { requestClose, setIsDirty } = useGuardedClose(onClose);
+
   return (
-    <Sheet isOpen={isOpen} onClose={onClose} title={piece ? "Edit piece" : "New piece"}>
+    <Sheet isOpen={isOpen} onClose={requestClose} title={piece ? "Edit piece" : "New piece"}>
       <PieceForm
         key={piece?.id}
         piece={piece}
+        onDirtyChange={setIsDirty}
         onSaved={(savedPiece) => {
           onSaved?.(savedPiece);
           onClose();
         }}
       />
-      {children}
     </Sheet>
   );
 }

@@ -9,6 +9,7 @@ import { List } from "@/components/ui/List";
 import { SearchField } from "@/components/ui/SearchField";
 import { Sheet } from "@/components/ui/Sheet";
 import { searchPieces } from "@/domain/pieceSearch";
+import { useGuardedClose } from "@/hooks/pieces/useGuardedClose";
 import { usePieces } from "@/hooks/usePracticeLog";
 import { formatPieceDetails } from "@/utils/formatPiece";
 
@@ -38,6 +39,7 @@ export function PiecePickerSheet({
   const pieces = usePieces();
   const [query, setQuery] = useState("");
   const [isCreating, setIsCreating] = useState(false);
+  const { requestClose: closeForm, setIsDirty } = useGuardedClose(() => setIsCreating(false));
   const isSearching = query.trim() !== "";
 
   function selectPiece(pieceId: string | null): void {
@@ -53,8 +55,12 @@ export function PiecePickerSheet({
 
   if (isCreating) {
     return (
-      <Sheet isOpen={isOpen} onClose={() => setIsCreating(false)} onClosed={resetSheet} title="New piece">
-        <PieceForm initialTitle={query.trim()} onSaved={(piece) => selectPiece(piece.id)} />
+      <Sheet isOpen={isOpen} onClose={closeForm} onClosed={resetSheet} title="New piece">
+        <PieceForm
+          initialTitle={query.trim()}
+          onDirtyChange={setIsDirty}
+          onSaved={(piece) => selectPiece(piece.id)}
+        />
       </Sheet>
     );
   }

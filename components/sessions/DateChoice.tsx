@@ -1,6 +1,9 @@
 import { Chip } from "@/components/ui/Chip";
 import { ChipGroup } from "@/components/ui/ChipGroup";
-import { listLoggableDates } from "@/domain/sessions";
+import { Row } from "@/components/ui/Row";
+import { useServices } from "@/context/ServicesContext";
+import { addDaysToDate } from "@/domain/calendar";
+import { getEarliestLoggableDate, isLoggableDate } from "@/domain/sessions";
 import { useToday } from "@/hooks/useToday";
 import type { LocalDate } from "@/types/common";
 import { formatRelativeDate } from "@/utils/formatDate";
@@ -12,22 +15,33 @@ type DateChoiceProps = {
   originalDate?: LocalDate;
 };
 
+/** Chips for today and yesterday, and the system's calendar for the rest of the Quick log window. */
 export function DateChoice({ value, onChange, originalDate = value }: DateChoiceProps) {
+  const { DateField } = useServices().device.datePicker;
   const today = useToday();
-  const loggableDates = listLoggableDates(today);
-  const dates = loggableDates.includes(originalDate) ? loggableDates : [originalDate, ...loggableDates];
+  const minDate = getEarliestLoggableDate(today);
+  const chipDates = [
+    today,
+    addDaysToDate(today, -1),
+    ...(isLoggableDate(originalDate, today) ? [] : [originalDate]),
+  ];
 
   return (
-    <ChipGroup label="Date">
-      {dates.map((date) => (
-        <Chip
-          key={date}
-          role="radio"
-          label={formatRelativeDate(date, today)}
-          isSelected={date === value}
-          onPress={() => onChange(date)}
-        />
-      ))}
-    </ChipGroup>
+    <Row gap="sm" justify="between" isWrapping>
+      <ChipGroup label="Common dates">
+        {chipDates.map((date) => (
+          <Chip
+            key={date}
+            role="radio"
+            label={formatRelativeDate(date, today)}
+            isSelected={date === value}
+            onPress={() => onChange(date)}
+          />
+        ))}
+      </ChipGroup>
+      {isLoggableDate(value, today) && (
+        <DateField label="Date" value={value} minDate={minDate} maxDate={today} onChange={onChange} />
+      )}
+    </Row>
   );
 }

@@ -1,6 +1,9 @@
 import Clock from "lucide-react-native/icons/clock";
+import { StyleSheet } from "react-native";
 
+import { Text } from "@/components/ui/Text";
 import { TextField, type TextFieldProps } from "@/components/ui/TextField";
+import { spacing } from "@/constants/designTokens";
 
 /** `minutesFieldSchema` parses its text. */
 export function MinutesField(props: TextFieldProps) {
@@ -8,11 +11,20 @@ export function MinutesField(props: TextFieldProps) {
     <TextField
       isLabelHidden
       icon={Clock}
-      placeholder="Minutes"
+      placeholder="How long?"
       inputMode="numeric"
       returnKeyType="done"
       selectTextOnFocus
+      trailing={
+        <Text aria-hidden tone="muted" style={styles.unit}>
+          min
+        </Text>
+      }
       {...props}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  unit: { marginRight: spacing.lg },
+});

@@ -37,7 +37,7 @@ export function SessionFields({ control, originalDate }: SessionFieldsProps) {
       <Section title="When">
         <DateChoice value={date.value} onChange={date.onChange} originalDate={originalDate} />
       </Section>
-      <Section title="Minutes">
+      <Section title="Length">
         <SegmentedControl
           label="Common lengths"
           options={MINUTE_OPTIONS}

@@ -24,7 +24,7 @@ export function LongRunCorrections({ control, onCorrected }: LongRunCorrectionsP
           If the timer kept going without you, enter the minutes you played.
         </Text>
       </Column>
-      {fields.map(({ id }, index) => (
+      {fields.map(({ id, minutes }, index) => (
         <Controller
           key={id}
           control={control}
@@ -33,6 +33,7 @@ export function LongRunCorrections({ control, onCorrected }: LongRunCorrectionsP
             <MinutesField
               ref={field.ref}
               label="Minutes played"
+              hint={`The timer counted ${minutes} minutes.`}
               value={field.value}
               error={fieldState.error?.message}
               onChangeText={field.onChange}

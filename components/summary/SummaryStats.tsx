@@ -11,7 +11,7 @@ import type { Session } from "@/types/session";
 import { formatDuration, toWholeMinutes } from "@/utils/formatDuration";
 
 /** Indexed by the number of days since the session's date. */
-const DAY_LABELS = ["minutes today", "min yesterday"];
+const DAY_LABELS = ["min today", "min yesterday"];
 
 /** "45 min" or "6 h 51": both units together do not fit a tile. */
 function formatTileDuration(durationSec: number): string {

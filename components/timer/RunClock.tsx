@@ -1,5 +1,6 @@
 import { secondsInHour } from "date-fns/constants";
 import { useWindowDimensions } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Column } from "@/components/ui/Column";
 import { ProgressRing } from "@/components/ui/ProgressRing";
@@ -16,10 +17,10 @@ const MIN_RING_SIZE = 184;
 const REFERENCE_RING_SIZE = 280;
 /** "1:08:05" fits the ring at this fraction of the size of "08:05". */
 const HOURS_DIGIT_SCALE = 0.78;
-/** The part of the window that everything around the ring takes. */
+/** The part of the safe area that everything around the ring takes. */
 const RESERVED_SPACE = {
-  normal: { width: 96, height: 500 },
-  fullScreen: { width: 44, height: 340 },
+  normal: { width: 96, height: 460 },
+  fullScreen: { width: 44, height: 330 },
 };
 
 function getStatusLabel(isPaused: boolean, elapsedSec: number, isTargetReached: boolean): string {
@@ -36,8 +37,10 @@ export function RunClock({ run, targetMin, isFullScreen }: RunClockProps) {
   useAnnouncement(isTargetReached ? "Target reached" : null);
 
   const { width, height } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const safeHeight = height - insets.top - insets.bottom;
   const reserved = RESERVED_SPACE[isFullScreen ? "fullScreen" : "normal"];
-  const size = Math.max(MIN_RING_SIZE, Math.min(width - reserved.width, height - reserved.height));
+  const size = Math.max(MIN_RING_SIZE, Math.min(width - reserved.width, safeHeight - reserved.height));
   const digitScale = (size / REFERENCE_RING_SIZE) * (elapsedSec < secondsInHour ? 1 : HOURS_DIGIT_SCALE);
   const { fontSize, lineHeight } = textVariants.timer;
 

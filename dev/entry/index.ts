@@ -9,6 +9,7 @@ import { createAuthPersistence } from "@/api/authPersistence";
 import { createApi } from "@/api/createApi";
 import { createFirebaseClients } from "@/api/firebaseClients";
 import { getDevServer } from "@/dev/devServer";
+import { browserDatePicker } from "@/dev/fakes/browserDatePicker";
 import { browserTimePicker } from "@/dev/fakes/browserTimePicker";
 import { createBrowserAudioDevice } from "@/dev/fakes/createBrowserAudioDevice";
 import { createBrowserRecordingDevice } from "@/dev/fakes/createBrowserRecordingDevice";
@@ -31,6 +32,7 @@ function createBrowserDevice(phoneDevice: Device): Device {
     keepAwake: browserKeepAwake,
     recording: createBrowserRecordingDevice(audio),
     sharing: browserSharing,
+    datePicker: browserDatePicker,
     timePicker: browserTimePicker,
     openSettings: async () => console.info("A phone opens the app's system settings here."),
   };

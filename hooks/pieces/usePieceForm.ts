@@ -1,5 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import { useForm } from "react-hook-form";
 
 import { useServices } from "@/context/ServicesContext";
@@ -11,10 +11,11 @@ export interface PieceFormOptions {
   /** The piece to edit. Without it, the form creates one. */
   piece?: Piece | null;
   initialTitle?: string;
+  onDirtyChange: (isDirty: boolean) => void;
   onSaved: (piece: Piece) => void;
 }
 
-export function usePieceForm({ piece, initialTitle = "", onSaved }: PieceFormOptions) {
+export function usePieceForm({ piece, initialTitle = "", onDirtyChange, onSaved }: PieceFormOptions) {
   const { clock, device } = useServices();
   const { practiceLog } = useStores();
   // The id is fixed when the form opens, so a double tap creates one piece.
@@ -29,11 +30,13 @@ export function usePieceForm({ piece, initialTitle = "", onSaved }: PieceFormOpt
         createdAt: clock.getNow().getTime(),
       },
   );
-  const { control, handleSubmit, setFocus } = useForm({
+  const { control, formState, handleSubmit, setFocus } = useForm({
     resolver: zodResolver(pieceInputSchema),
     defaultValues,
   });
   const save = useAction(practiceLog.savePiece, { onSuccess: (_, savedPiece) => onSaved(savedPiece) });
+
+  useEffect(() => onDirtyChange(formState.isDirty), [formState.isDirty, onDirtyChange]);
 
   return { control, setFocus, submitForm: handleSubmit((values) => save.mutate(values)) };
 }

@@ -8,7 +8,7 @@ import { useStores } from "@/context/StoresContext";
 import { useToast } from "@/context/ToastContext";
 import { createManualSession } from "@/domain/sessions";
 import { useAction } from "@/hooks/useAction";
-import { useDiscardConfirmation } from "@/hooks/useDiscardConfirmation";
+import { useDiscardGuard } from "@/hooks/useDiscardGuard";
 import { useSettings } from "@/hooks/usePracticeLog";
 import { useToday } from "@/hooks/useToday";
 import { listCurrentBadges } from "@/stores/practiceLog/listCurrentBadges";
@@ -49,7 +49,7 @@ export function useQuickLogForm() {
     },
   });
 
-  useDiscardConfirmation(formState.isDirty && !save.isSuccess, "Discard this session?");
+  useDiscardGuard(formState.isDirty && !save.isSuccess);
 
   // Leaving waits for the render that turns the discard confirmation off.
   useEffect(() => {

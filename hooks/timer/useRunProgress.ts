@@ -29,7 +29,8 @@ export function useRunProgress(run: TimerRun, targetMin: number | null) {
   useTargetCue(isTargetReached);
 
   if (targetMin === null) {
-    const caption = `${toWholeMinutes(daySec)} of ${dailyGoalMin} min today`;
+    const dayMin = toWholeMinutes(daySec);
+    const caption = dayMin < dailyGoalMin ? `${dayMin} of ${dailyGoalMin} min today` : `${dayMin} min today`;
     return { elapsedSec, isTargetReached, caption, fraction: daySec / (dailyGoalMin * secondsInMinute) };
   }
   const caption = `of ${targetMin} min`;

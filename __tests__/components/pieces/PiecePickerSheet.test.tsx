@@ -77,3 +77,13 @@ test("a new piece needs a title", async () => {
 
   expect(screen.getByText("Give the piece a title.")).toBeOnTheScreen();
 });
+
+test("closing the form asks before it discards a typed title", async () => {
+  await renderPicker();
+  await pressControl("button", "New piece");
+  fireEvent.changeText(screen.getByLabelText("Title"), "Chaconne");
+
+  await pressControl("button", "Close");
+
+  expect(screen.getByText("Discard your changes?")).toBeOnTheScreen();
+});

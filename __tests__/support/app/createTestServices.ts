@@ -73,6 +73,7 @@ export function createTestServices({
   const adapters = {
     appState: new FakeMonitor(),
     connectivity: new FakeMonitor({ isConnected: isOnline, isCellular: false }),
+    datePicker: { DateField: () => null },
     haptics: { playLightImpact: jest.fn(), playSuccess: jest.fn() },
     keepAwake: { acquire: jest.fn(() => jest.fn()) },
     locale: { getTimeZone: () => "UTC", getFirstWeekday: () => 1 },
