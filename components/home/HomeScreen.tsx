@@ -1,7 +1,9 @@
+import { BuddyRequestsCard } from "@/components/buddies/BuddyRequestsCard";
 import { MetronomeTile } from "@/components/metronome/MetronomeTile";
 import { QuickLogTile } from "@/components/quickLog/QuickLogTile";
 import { PasskeyOffer } from "@/components/settings/PasskeyOffer";
 import { TimeZoneOffer } from "@/components/settings/TimeZoneOffer";
+import { SharedStreaksSection } from "@/components/sharedStreaks/SharedStreaksSection";
 import { SparkCard } from "@/components/spark/SparkCard";
 import { ConnectionBanner } from "@/components/sync/ConnectionBanner";
 import { RefusedWritesBanner } from "@/components/sync/RefusedWritesBanner";
@@ -20,6 +22,7 @@ export function HomeScreen() {
       <RefusedWritesBanner />
       <TodayCard />
       <SparkCard />
+      <BuddyRequestsCard />
       <TimeZoneOffer />
       <PasskeyOffer />
       <Row gap="sm" hasEqualWidths>
@@ -28,6 +31,7 @@ export function HomeScreen() {
         <MetronomeTile />
         <JournalTile />
       </Row>
+      <SharedStreaksSection />
     </Screen>
   );
 }

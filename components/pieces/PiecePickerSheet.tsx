@@ -78,7 +78,6 @@ export function PiecePickerSheet({
       <List
         items={searchPieces(pieces, query)}
         getKey={(piece) => piece.id}
-        onRetry={resetSheet}
         header={
           isSearching ? null : (
             <PieceOption

@@ -4,6 +4,7 @@ import { StyleSheet } from "react-native";
 
 import { JournalTile } from "@/components/home/JournalTile";
 import { MetronomeTile } from "@/components/metronome/MetronomeTile";
+import { TimerSparkPrompt } from "@/components/spark/TimerSparkPrompt";
 import { TunerTile } from "@/components/tuner/TunerTile";
 import { Column } from "@/components/ui/Column";
 import { IconButton } from "@/components/ui/IconButton";
@@ -53,6 +54,7 @@ export function RunScreen({ run }: { run: TimerRun }) {
         <RunClock key={run.sessionId} run={run} targetMin={targetMin} isFullScreen={isFullScreen} />
         <RunControls isPaused={run.paused} />
       </Column>
+      {!isFullScreen && <TimerSparkPrompt />}
       {!isFullScreen && (
         <Row gap="sm" hasEqualWidths>
           <TunerTile />

@@ -5,6 +5,7 @@ import { MetronomeTile } from "@/components/metronome/MetronomeTile";
 import { ProfileButton } from "@/components/navigation/ProfileButton";
 import { PieceField } from "@/components/pieces/PieceField";
 import { QuickLogTile } from "@/components/quickLog/QuickLogTile";
+import { TimerSparkPrompt } from "@/components/spark/TimerSparkPrompt";
 import { TunerTile } from "@/components/tuner/TunerTile";
 import { Button } from "@/components/ui/Button";
 import { Column } from "@/components/ui/Column";
@@ -28,6 +29,7 @@ export function SetupScreen() {
       header={<TabHeader title="Practice" actions={<ProfileButton />} />}
       footer={<Button label="Start" icon={Play} isIconFilled onPress={startRun} />}
     >
+      <TimerSparkPrompt />
       <Section title="Piece">
         <PieceField value={pieceId} onChange={selectPiece} />
       </Section>
