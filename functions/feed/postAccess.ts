@@ -1,5 +1,6 @@
 import type { Firestore, Transaction } from "firebase-admin/firestore";
 
+import { hasContent } from "@/domain/posts";
 import { areBuddies } from "@/functions/buddies/buddyQueries";
 import { fetchAccount } from "@/functions/shared/accounts";
 import { parseOptionalDocument } from "@/functions/shared/documents";
@@ -32,7 +33,7 @@ export async function fetchReadablePost(
   postId: string,
 ): Promise<Post | null> {
   const post = await fetchPost(firestore, postId);
-  if (post === null || (post.kind === "session" && post.entries.length === 0)) return null;
+  if (post === null || !hasContent(post)) return null;
   if (post.authorId === viewer.id) return post;
   const isReadable =
     !post.hidden &&

@@ -1,5 +1,21 @@
-import type { FunctionDependencies } from "@/functions/shared/dependencies";
+import { secondsInHour } from "date-fns/constants";
 
-export function createRecordingFunctions(_dependencies: FunctionDependencies) {
-  return {};
+import { createCallable } from "@/functions/shared/callable";
+import type { FunctionDependencies } from "@/functions/shared/dependencies";
+import type { RateLimit } from "@/functions/shared/rateLimit";
+import { getPostRecordingUrlContract } from "@/types/post";
+
+import { getPostRecordingUrl } from "./postRecordingUrl";
+
+const URL_RATE_LIMIT: RateLimit = { maxCount: 120, windowSec: secondsInHour };
+
+export function createRecordingFunctions(dependencies: FunctionDependencies) {
+  return {
+    getPostRecordingUrl: createCallable(
+      dependencies,
+      getPostRecordingUrlContract,
+      URL_RATE_LIMIT,
+      getPostRecordingUrl,
+    ),
+  };
 }

@@ -1,0 +1,1 @@
+export { WinComposerScreen as default } from "@/components/feed/WinComposerScreen";

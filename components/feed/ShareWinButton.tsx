@@ -1,0 +1,24 @@
+import { router } from "expo-router";
+import Sparkles from "lucide-react-native/icons/sparkles";
+
+import { Button } from "@/components/ui/Button";
+import type { Session } from "@/types/session";
+
+type ShareWinButtonProps = {
+  session: Session;
+  /** Closes the summary sheet, and then calls `afterClosed`. */
+  closeThen: (afterClosed: () => void) => void;
+};
+
+export function ShareWinButton({ session, closeThen }: ShareWinButtonProps) {
+  return (
+    <Button
+      variant="secondary"
+      icon={Sparkles}
+      label="Share a win"
+      onPress={() =>
+        closeThen(() => router.push({ pathname: "/posts/new", params: { sessionId: session.id } }))
+      }
+    />
+  );
+}

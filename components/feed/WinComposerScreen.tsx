@@ -1,0 +1,66 @@
+import { Controller } from "react-hook-form";
+
+import { ConnectionBanner } from "@/components/sync/ConnectionBanner";
+import { Button } from "@/components/ui/Button";
+import { FormTextField } from "@/components/ui/FormTextField";
+import { Screen } from "@/components/ui/Screen";
+import { Section } from "@/components/ui/Section";
+import { SegmentedControl } from "@/components/ui/SegmentedControl";
+import { StackHeader } from "@/components/ui/StackHeader";
+import { Text } from "@/components/ui/Text";
+import { textVariants } from "@/constants/designTokens";
+import { useWinForm } from "@/hooks/feed/useWinForm";
+import { useIsOnline } from "@/hooks/useConnection";
+import { MAX_WIN_LENGTH, type PostVisibility } from "@/types/post";
+
+const VISIBILITY_OPTIONS = [
+  { value: "buddies", label: "Buddies" },
+  { value: "public", label: "Everyone" },
+] as const;
+
+const VISIBILITY_DESCRIPTIONS: Record<PostVisibility, string> = {
+  buddies: "Only your buddies see it. Only you see its cheers.",
+  public: "It also appears on your profile. Only you see its cheers.",
+};
+
+export function WinComposerScreen() {
+  const { control, isSharing, submitForm } = useWinForm();
+  const isOnline = useIsOnline();
+
+  return (
+    <Screen
+      header={<StackHeader title="Share a win" />}
+      footer={<Button label="Share" isLoading={isSharing} isDisabled={!isOnline} onPress={submitForm} />}
+      gap="lg"
+    >
+      <ConnectionBanner message="You’re offline. Sharing needs a connection." />
+      <FormTextField
+        control={control}
+        name="text"
+        label="What went well?"
+        placeholder="A bar that finally clicked, or simply showing up"
+        maxCharacters={MAX_WIN_LENGTH}
+        multiline
+        autoFocus
+        style={textVariants.quote}
+      />
+      <Controller
+        control={control}
+        name="visibility"
+        render={({ field }) => (
+          <Section title="Share with">
+            <SegmentedControl
+              label="Share with"
+              options={VISIBILITY_OPTIONS}
+              value={field.value}
+              onChange={field.onChange}
+            />
+            <Text variant="supporting" tone="muted">
+              {VISIBILITY_DESCRIPTIONS[field.value]}
+            </Text>
+          </Section>
+        )}
+      />
+    </Screen>
+  );
+}

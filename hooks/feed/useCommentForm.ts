@@ -1,0 +1,40 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { useQueryClient } from "@tanstack/react-query";
+import { useState } from "react";
+import { useForm, useWatch } from "react-hook-form";
+
+import { useServices } from "@/context/ServicesContext";
+import { countCharacters } from "@/domain/text";
+import { useAction } from "@/hooks/useAction";
+import { useDiscardGuard } from "@/hooks/useDiscardGuard";
+import { type CommentInput, commentInputSchema } from "@/types/comment";
+
+import { getReactionsQueryKey } from "./queryKeys";
+
+export function useCommentForm(postId: string, onSent: () => void) {
+  const { api, device } = useServices();
+  const queryClient = useQueryClient();
+  // The id changes only after a success, so a double tap or a retry creates one comment.
+  const [commentId, setCommentId] = useState(() => device.createId());
+  const { control, handleSubmit, reset } = useForm({
+    resolver: zodResolver(commentInputSchema),
+    defaultValues: { text: "" },
+  });
+  const hasText = countCharacters(useWatch({ control, name: "text" })) > 0;
+  useDiscardGuard(hasText);
+
+  const send = useAction((input: CommentInput) => api.comments.createComment({ postId, commentId }, input), {
+    onSuccess() {
+      reset();
+      setCommentId(device.createId());
+      void queryClient.invalidateQueries({ queryKey: getReactionsQueryKey(postId) });
+      onSent();
+    },
+  });
+
+  return {
+    control,
+    canSend: hasText && !send.isPending,
+    submitForm: handleSubmit((values) => send.mutate(values)),
+  };
+}
