@@ -2,6 +2,7 @@ import type { Services } from "@/stores/services";
 
 import { createAccountStores } from "./account/createAccountStores";
 import { createConnectionStore } from "./connectionStore";
+import { createFeedStore } from "./feed/createFeedStore";
 import { createMessageStore } from "./messages/createMessageStore";
 import { createNotificationStore } from "./notifications/createNotificationStore";
 import { createPracticeLog } from "./practiceLog/createPracticeLog";
@@ -24,16 +25,18 @@ export async function createStores(services: Services, uid: string) {
   const timer = await createTimerStore(context);
   const timerContext = { ...context, timer };
 
-  const [accountStores, tools, spark, notifications, recordings, social, room, messages] = await Promise.all([
-    createAccountStores(scope),
-    createToolStores(timerContext),
-    createSparkStore(context),
-    createNotificationStore(timerContext),
-    createRecordingStore(context),
-    createSocialStore(context),
-    createRoomStore(timerContext),
-    createMessageStore(context),
-  ]);
+  const [accountStores, tools, spark, notifications, recordings, social, feed, room, messages] =
+    await Promise.all([
+      createAccountStores(scope),
+      createToolStores(timerContext),
+      createSparkStore(context),
+      createNotificationStore(timerContext),
+      createRecordingStore(context),
+      createSocialStore(context),
+      createFeedStore(timerContext),
+      createRoomStore(timerContext),
+      createMessageStore(context),
+    ]);
 
   return {
     uid,
@@ -45,6 +48,7 @@ export async function createStores(services: Services, uid: string) {
     notifications,
     recordings,
     social,
+    feed,
     room,
     messages,
     ...accountStores,
