@@ -7,6 +7,7 @@ import { createModerationFunctions } from "./moderation";
 import { createNotificationFunctions } from "./notifications";
 import { createPasskeyFunctions } from "./passkeys";
 import { createProfileFunctions } from "./profiles";
+import { createRecordingFileFunctions } from "./recordingFiles";
 import { createRecordingFunctions } from "./recordings";
 import { createReportFunctions } from "./reports";
 import { createRoomFunctions } from "./rooms";
@@ -31,6 +32,7 @@ export function createFunctions(dependencies: FunctionDependencies) {
     ...createNotificationFunctions(dependencies),
     ...createPasskeyFunctions(dependencies),
     ...createProfileFunctions(dependencies),
+    ...createRecordingFileFunctions(dependencies),
     ...createRecordingFunctions(dependencies),
     ...createReportFunctions(dependencies),
     ...createRoomFunctions(dependencies),
