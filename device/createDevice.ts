@@ -13,7 +13,7 @@ import { type Locale, locale } from "./locale";
 import type { PasskeyClient } from "./passkeyClient";
 import { type PhotoPicker, photoPicker } from "./photoPicker";
 import type { PushGateway } from "./pushGateway";
-import { createRecordingDevice, type RecordingDevice } from "./recording/createRecordingDevice";
+import { type RecordingDevice, recordingDevice } from "./recording/recordingDevice";
 import { type Sharing, sharing } from "./sharing";
 import { type TimePicker, timePicker } from "./timePicker";
 
@@ -42,10 +42,9 @@ export interface Device {
 
 /** The entry passes `pushGateway` and `passkeys`, whose native modules exist only in the app's own build. */
 export function createDevice({ pushGateway, passkeys }: Pick<Device, "pushGateway" | "passkeys">): Device {
-  const audio = createAudioDevice();
   return {
     appState,
-    audio,
+    audio: createAudioDevice(),
     connectivity,
     datePicker,
     haptics,
@@ -54,7 +53,7 @@ export function createDevice({ pushGateway, passkeys }: Pick<Device, "pushGatewa
     passkeys,
     photoPicker,
     pushGateway,
-    recording: createRecordingDevice(audio),
+    recording: recordingDevice,
     sharing,
     storage: AsyncStorage,
     timePicker,

@@ -10,9 +10,9 @@ import { createApi } from "@/api/createApi";
 import { createFirebaseClients } from "@/api/firebaseClients";
 import { getDevServer } from "@/dev/devServer";
 import { browserDatePicker } from "@/dev/fakes/browserDatePicker";
+import { browserRecordingDevice } from "@/dev/fakes/browserRecordingDevice";
 import { browserTimePicker } from "@/dev/fakes/browserTimePicker";
 import { createBrowserAudioDevice } from "@/dev/fakes/createBrowserAudioDevice";
-import { createBrowserRecordingDevice } from "@/dev/fakes/createBrowserRecordingDevice";
 import { createDevPasskeyClient } from "@/dev/fakes/createDevPasskeyClient";
 import { FakePushGateway } from "@/dev/fakes/FakePushGateway";
 import { browserConnectivity, browserKeepAwake, browserSharing } from "@/dev/fakes/browserAdapters";
@@ -24,13 +24,12 @@ const isBrowser = Platform.OS === "web";
 
 /** Replaces the adapters that have no web support. */
 function createBrowserDevice(phoneDevice: Device): Device {
-  const audio = createBrowserAudioDevice();
   return {
     ...phoneDevice,
-    audio,
+    audio: createBrowserAudioDevice(),
     connectivity: browserConnectivity,
     keepAwake: browserKeepAwake,
-    recording: createBrowserRecordingDevice(audio),
+    recording: browserRecordingDevice,
     sharing: browserSharing,
     datePicker: browserDatePicker,
     timePicker: browserTimePicker,
