@@ -7,7 +7,7 @@ import { PressableScale } from "@/components/ui/PressableScale";
 import { controlSizes, spacing } from "@/constants/designTokens";
 
 /** A screen that was opened by a link or a notification has no history, so it returns to Home. */
-function navigateBack(): void {
+export function navigateBack(): void {
   if (router.canGoBack()) router.back();
   else router.replace("/");
 }
