@@ -1,7 +1,7 @@
 import { applyWrites } from "@/domain/overlay";
 import { addPieceTotals } from "@/domain/pieceTotals";
 import { sumSecondsByDate } from "@/domain/practiceSummary";
-import { getEarlierTotals, type PracticeTotals } from "@/domain/practiceTotals";
+import { createTotalsArchive, extendTotalsArchive, type PracticeTotals } from "@/domain/practiceTotals";
 import { EMPTY_USER_STATS } from "@/types/userStats";
 
 import { createDerivedStore } from "@/stores/readonlyStore";
@@ -30,12 +30,15 @@ export function createPracticeViews(cache: ServerCache, syncQueue: SyncQueue) {
       cache.settings.getState(),
   );
 
-  const recentStartDate = createDerivedStore(
-    [cache.sessionWindow],
-    () => cache.sessionWindow.getState().startDate ?? EPOCH_DATE,
-  );
+  // On a new day the two caches move their start date one after the other, so the later of the two applies.
+  const earlierTotals = createDerivedStore([cache.dailyTotals, cache.sessionWindow], () => {
+    const startDate = cache.sessionWindow.getState().startDate ?? EPOCH_DATE;
+    return extendTotalsArchive(cache.dailyTotals.getState() ?? createTotalsArchive({}, startDate), startDate);
+  });
 
-  const sessions = createDerivedStore([cache.sessionWindow, syncQueue], () =>
+  const recentStartDate = createDerivedStore([earlierTotals], () => earlierTotals.getState().endDate);
+
+  const sessions = createDerivedStore([cache.sessionWindow, recentStartDate, syncQueue], () =>
     applyWrites(
       cache.sessionWindow.getState().sessions,
       getPendingWrites().filter((write) => write.collection === "sessions"),
@@ -64,11 +67,7 @@ export function createPracticeViews(cache: ServerCache, syncQueue: SyncQueue) {
     ].sort((first, second) => second.createdAt - first.createdAt),
   );
 
-  const earlierTotals = createDerivedStore([cache.dailyTotals, recentStartDate], () =>
-    getEarlierTotals(cache.dailyTotals.getState() ?? {}, recentStartDate.getState()),
-  );
-
-  const totals = createDerivedStore<PracticeTotals>([earlierTotals, sessions], () => ({
+  const totals = createDerivedStore<PracticeTotals>([sessions, earlierTotals], () => ({
     earlier: earlierTotals.getState(),
     recentSecondsByDate: sumSecondsByDate(sessions.getState()),
   }));

@@ -2,7 +2,8 @@ import { z } from "zod";
 
 import { addDaysToDate, toLocalDate } from "@/domain/calendar";
 import { applyWrites } from "@/domain/overlay";
-import { localDateSchema, secondsByDateSchema, type Unsubscribe } from "@/types/common";
+import { createTotalsArchive } from "@/domain/practiceTotals";
+import { localDateSchema, type Unsubscribe } from "@/types/common";
 import type { Observer } from "@/types/observer";
 import type { PendingWrite } from "@/types/pendingWrite";
 import { pieceSchema, pieceStatsSchema } from "@/types/piece";
@@ -10,6 +11,7 @@ import { profileSchema } from "@/types/profile";
 import { recordingSchema } from "@/types/recording";
 import { sessionSchema } from "@/types/session";
 import { settingsSchema } from "@/types/settings";
+import { totalsArchiveSchema } from "@/types/totalsArchive";
 import { userStatsSchema } from "@/types/userStats";
 
 import type { PersistedStore } from "@/stores/persistedStore";
@@ -34,7 +36,7 @@ export async function createServerCache({ services, uid, loadStore, keepSubscrib
       loadStore("cache/profile", profileEntrySchema, { isLoaded: false, profile: null }),
       loadStore("cache/settings", settingsSchema.nullable(), null),
       loadStore("cache/stats", userStatsSchema.nullable(), null),
-      loadStore("cache/dailyTotals", secondsByDateSchema.nullable(), null),
+      loadStore("cache/dailyTotals", totalsArchiveSchema.nullable(), null),
       loadStore("cache/sessions", sessionWindowSchema, { startDate: null, sessions: [] }),
       loadStore("cache/pieces", z.array(pieceSchema), []),
       loadStore("cache/pieceStats", z.array(pieceStatsSchema), []),
@@ -54,7 +56,12 @@ export async function createServerCache({ services, uid, loadStore, keepSubscrib
   const startDate = addDaysToDate(toLocalDate(services.clock.getNow(), "UTC"), -CACHED_DAY_COUNT);
   mirrorToStore(settings, api.subscribeToSettings);
   mirrorToStore(stats, api.subscribeToStats);
-  mirrorToStore(dailyTotals, api.subscribeToDailyTotals);
+  mirrorToStore(dailyTotals, (uid, observer) =>
+    api.subscribeToDailyTotals(uid, {
+      ...observer,
+      onValue: (secondsByDate) => observer.onValue(createTotalsArchive(secondsByDate, startDate)),
+    }),
+  );
   mirrorToStore(pieces, api.subscribeToPieces);
   mirrorToStore(pieceStats, api.subscribeToPieceStats);
   mirrorToStore(recordings, (uid, observer) =>
