@@ -4,20 +4,14 @@ import DateTimePicker, {
 } from "@react-native-community/datetimepicker";
 import { getCalendars } from "expo-localization";
 import type { ComponentType } from "react";
-import { Platform, Pressable, StyleSheet, Text } from "react-native";
+import { Platform } from "react-native";
 
-import {
-  colors,
-  controlSizes,
-  MAX_FONT_SCALE,
-  opacities,
-  radii,
-  spacing,
-  textVariants,
-} from "@/constants/designTokens";
+import { colors } from "@/constants/designTokens";
 import { toInstant, toLocalTime } from "@/domain/calendar";
 import type { LocalTime } from "@/types/common";
 import { formatTime } from "@/utils/formatDate";
+
+import { PickerButton } from "./PickerButton";
 
 export interface TimeFieldProps {
   /** The name for screen readers. */
@@ -65,30 +59,7 @@ function AndroidTimeField(props: TimeFieldProps) {
     });
   }
 
-  return (
-    <Pressable
-      role="button"
-      aria-label={`${props.label}, ${formatTime(props.value)}`}
-      onPress={openDialog}
-      style={({ pressed }) => [styles.button, pressed && styles.pressed]}
-    >
-      <Text maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.time}>
-        {formatTime(props.value)}
-      </Text>
-    </Pressable>
-  );
+  return <PickerButton label={props.label} valueText={formatTime(props.value)} onPress={openDialog} />;
 }
 
 export const timePicker: TimePicker = { TimeField: Platform.OS === "ios" ? IosTimeField : AndroidTimeField };
-
-const styles = StyleSheet.create({
-  button: {
-    minHeight: controlSizes.touchTarget,
-    justifyContent: "center",
-    paddingHorizontal: spacing.md,
-    borderRadius: radii.control,
-    backgroundColor: colors.raised,
-  },
-  pressed: { opacity: opacities.pressed },
-  time: { ...textVariants.input, color: colors.text },
-});

@@ -1,11 +1,9 @@
 import Ban from "lucide-react-native/icons/ban";
 
-import { SPARK_TYPE_DETAILS } from "@/components/spark/sparkTypeDetails";
+import { SparkInterestRows } from "@/components/spark/SparkInterestRows";
 import { Chip } from "@/components/ui/Chip";
 import { ChipGroup } from "@/components/ui/ChipGroup";
 import { FieldMessage } from "@/components/ui/FieldMessage";
-import { Icon } from "@/components/ui/Icon";
-import { OptionRow } from "@/components/ui/OptionRow";
 import { Screen } from "@/components/ui/Screen";
 import { Section } from "@/components/ui/Section";
 import { StackHeader } from "@/components/ui/StackHeader";
@@ -24,17 +22,10 @@ export function SparkSettingsScreen() {
       </Text>
 
       <Section title="Your interests">
-        {SPARK_TYPES.map((type) => (
-          <OptionRow
-            key={type}
-            role="checkbox"
-            leading={<Icon icon={SPARK_TYPE_DETAILS[type].icon} />}
-            title={SPARK_TYPE_LABELS[type]}
-            description={SPARK_TYPE_DETAILS[type].description}
-            isSelected={preferences.sparkInterests.includes(type)}
-            onPress={() => toggleType("sparkInterests", type)}
-          />
-        ))}
+        <SparkInterestRows
+          interests={preferences.sparkInterests}
+          onToggle={(type) => toggleType("sparkInterests", type)}
+        />
         <FieldMessage
           hint={
             preferences.sparkInterests.length === 0

@@ -1,19 +1,6 @@
-import type { CSSProperties } from "react";
-
-import { colors, controlSizes, radii, spacing, textVariants } from "@/constants/designTokens";
 import type { TimeFieldProps, TimePicker } from "@/device/timePicker";
 
-const INPUT_STYLE: CSSProperties = {
-  height: controlSizes.touchTarget,
-  paddingInline: spacing.md,
-  border: "none",
-  borderRadius: radii.control,
-  backgroundColor: colors.raised,
-  color: colors.text,
-  colorScheme: "dark",
-  fontFamily: "Inter, system-ui, sans-serif",
-  fontSize: textVariants.input.fontSize,
-};
+import { PICKER_INPUT_STYLE } from "./pickerInputStyle";
 
 function BrowserTimeField({ label, value, onChange }: TimeFieldProps) {
   return (
@@ -23,7 +10,7 @@ function BrowserTimeField({ label, value, onChange }: TimeFieldProps) {
       defaultValue={value}
       // The value is empty while the time is incomplete.
       onChange={({ target }) => target.value !== "" && onChange(target.value)}
-      style={INPUT_STYLE}
+      style={PICKER_INPUT_STYLE}
     />
   );
 }
