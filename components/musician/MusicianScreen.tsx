@@ -1,6 +1,7 @@
 import UserX from "lucide-react-native/icons/user-x";
 import WifiOff from "lucide-react-native/icons/wifi-off";
 
+import { PublicWins } from "@/components/feed/PublicWins";
 import { ProfileHeader } from "@/components/profile/ProfileHeader";
 import { ConnectionBanner } from "@/components/sync/ConnectionBanner";
 import { EmptyState } from "@/components/ui/EmptyState";
@@ -31,6 +32,7 @@ function MusicianDetails({ profile }: { profile: Profile }) {
       <MusicianStreak profile={profile} />
       <MusicianPractice uid={profile.id} />
       <CurrentPiecesSection uid={profile.id} />
+      <PublicWins author={profile} />
     </>
   );
 }
