@@ -1,4 +1,4 @@
-import { screen } from "expo-router/testing-library";
+import { fireEvent, screen } from "expo-router/testing-library";
 
 import { createSession, TEST_TODAY } from "@/__tests__/support/app";
 import {
@@ -7,6 +7,7 @@ import {
   createSharedStreak,
   pressButton,
   renderSocialScreen,
+  runPendingWork,
 } from "@/__tests__/support/app/renderSocialScreen";
 import { SharedStreaksSection } from "@/components/sharedStreaks/SharedStreaksSection";
 
@@ -33,7 +34,8 @@ test("a broken streak can be started again", async () => {
   const { services } = await renderSection({ status: "broken" });
 
   await pressButton("You and Ben · Start again together");
-  await pressButton("Start again together");
+  fireEvent.press(screen.getByLabelText("Start again together"));
+  await runPendingWork();
 
   expect(services.api.sharedStreaks.startSharedStreak).toHaveBeenCalledWith(BEN.id);
 });
