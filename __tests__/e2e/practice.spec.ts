@@ -15,11 +15,14 @@ async function quickLogMinutes(page: Page, minutes: number): Promise<void> {
   await page.getByRole("button", { name: "Save session" }).click();
 }
 
-test("acceptance 1: a new account sees streak 0 and Start practice", async ({ musician: { page } }) => {
+test("acceptance 1: a new account sees streak 0, Start practice and the empty Feed message", async ({
+  musician: { page },
+}) => {
   await page.goto("/");
 
   await expect(page.getByRole("group", { name: "0 day streak" })).toBeVisible();
   await expect(page.getByRole("button", { name: "Start practice" })).toBeVisible();
+  await expect(page.getByText("Add buddies to see their progress")).toBeVisible();
 });
 
 test("acceptance 2: Reset after 3 minutes saves a session, a streak of 1 and the first badge", async ({

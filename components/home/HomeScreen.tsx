@@ -1,4 +1,5 @@
 import { BuddyRequestsCard } from "@/components/buddies/BuddyRequestsCard";
+import { HomeBuddiesSection } from "@/components/feed/HomeBuddiesSection";
 import { MetronomeTile } from "@/components/metronome/MetronomeTile";
 import { QuickLogTile } from "@/components/quickLog/QuickLogTile";
 import { PasskeyOffer } from "@/components/settings/PasskeyOffer";
@@ -31,6 +32,7 @@ export function HomeScreen() {
         <MetronomeTile />
         <JournalTile />
       </Row>
+      <HomeBuddiesSection />
       <SharedStreaksSection />
     </Screen>
   );

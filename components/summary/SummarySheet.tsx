@@ -1,8 +1,11 @@
 import { Controller } from "react-hook-form";
 
+import { ShareWinButton } from "@/components/feed/ShareWinButton";
+import { AttachRecordingButton } from "@/components/recordings/AttachRecordingButton";
 import { MoodPicker } from "@/components/sessions/MoodPicker";
 import { NoteField } from "@/components/sessions/NoteField";
 import { Button } from "@/components/ui/Button";
+import { Row } from "@/components/ui/Row";
 import { Sheet } from "@/components/ui/Sheet";
 import { useSummaryForm } from "@/hooks/timer/useSummaryForm";
 import { useSummarySheet } from "@/hooks/timer/useSummarySheet";
@@ -44,6 +47,10 @@ export function SummarySheet({ sessions, lastSession }: SummarySheetProps) {
         render={({ field }) => <MoodPicker value={field.value} onChange={field.onChange} />}
       />
       <NoteField control={control} name="note" />
+      <Row gap="sm" hasEqualWidths>
+        <ShareWinButton session={lastSession} closeThen={saveAndClose} />
+        <AttachRecordingButton session={lastSession} closeThen={saveAndClose} />
+      </Row>
     </Sheet>
   );
 }

@@ -2,8 +2,8 @@ import Maximize2 from "lucide-react-native/icons/maximize-2";
 import Minimize2 from "lucide-react-native/icons/minimize-2";
 import { StyleSheet } from "react-native";
 
-import { JournalTile } from "@/components/home/JournalTile";
 import { MetronomeTile } from "@/components/metronome/MetronomeTile";
+import { RecordTile } from "@/components/recordings/RecordTile";
 import { TimerSparkPrompt } from "@/components/spark/TimerSparkPrompt";
 import { TunerTile } from "@/components/tuner/TunerTile";
 import { Column } from "@/components/ui/Column";
@@ -59,7 +59,7 @@ export function RunScreen({ run }: { run: TimerRun }) {
         <Row gap="sm" hasEqualWidths>
           <TunerTile />
           <MetronomeTile />
-          <JournalTile />
+          <RecordTile />
         </Row>
       )}
     </Screen>

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
+import { screen as router } from "expo-router/testing-library";
 import { Profiler } from "react";
 
 import { createPiece, createSession } from "@/__tests__/support/app";
@@ -187,6 +188,17 @@ describe("the summary", () => {
     await advanceTime(services, 1000);
 
     expect(stores.timer.getState().series.sessionIds).toEqual([]);
+  });
+
+  test("Share a win saves the note before it opens the composer", async () => {
+    const { services, getLatestSession } = await renderSummary(3);
+    fireEvent.changeText(screen.getByLabelText("Note"), "First clean run");
+
+    await pressControl("button", "Share a win");
+    await advanceTime(services, 1000);
+
+    expect(getLatestSession().note).toBe("First clean run");
+    expect(router).toHavePathname("/posts/new");
   });
 
   test("a note over the limit keeps it open with an error", async () => {
