@@ -1,4 +1,4 @@
-import type { Auth, UserRecord } from "firebase-admin/auth";
+import type { UserRecord } from "firebase-admin/auth";
 
 import { fetchAccount } from "@/functions/shared/accounts";
 import type { FunctionDependencies } from "@/functions/shared/dependencies";
@@ -6,22 +6,21 @@ import { NEW_ACCOUNT_FIELDS } from "@/types/account";
 import { AppError } from "@/types/appError";
 import type { SignInResult } from "@/types/signIn";
 
-async function ensureAuthUser(auth: Auth, email: string): Promise<UserRecord> {
+async function ensureAuthUser({ auth, firestore }: FunctionDependencies, email: string): Promise<UserRecord> {
   const [user] = (await auth.getUsers([{ email }])).users;
-  if (user === undefined) return auth.createUser({ email, emailVerified: true });
-  if (user.emailVerified) return user;
-  // Only this function verifies an address. An unverified user was registered through another Firebase
-  // provider by someone who may not own the address, and whose password and sessions must not carry over.
-  await auth.deleteUser(user.uid);
+  if (user !== undefined) {
+    if (user.emailVerified || (await fetchAccount(firestore, user.uid))?.email === email) return user;
+    // Someone claimed the address through Firebase's own API without proving it. Their password and sessions
+    // must not reach the account of the address's owner.
+    await auth.deleteUser(user.uid);
+  }
   return auth.createUser({ email, emailVerified: true });
 }
 
 /** Returns the uid of the verified address `email`. The first sign-in creates its user and account. */
-export async function ensureAccount(
-  { auth, firestore, clock }: FunctionDependencies,
-  email: string,
-): Promise<string> {
-  const { uid, disabled: isDisabled } = await ensureAuthUser(auth, email);
+export async function ensureAccount(dependencies: FunctionDependencies, email: string): Promise<string> {
+  const { firestore, clock } = dependencies;
+  const { uid, disabled: isDisabled } = await ensureAuthUser(dependencies, email);
   if (isDisabled) throw new AppError("accountInactive", `auth user ${uid} is disabled`);
 
   await firestore.runTransaction(async (transaction) => {
