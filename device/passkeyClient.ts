@@ -18,7 +18,7 @@ export interface PasskeyClient {
 }
 
 // The library has no error code for a dismissal. These are the texts of its iOS and Android modules and of WebAuthn.
-const CANCELLATION_PATTERN = /User ?cancelled|NotAllowedError/i;
+const CANCELLATION_PATTERN = /User[ _]?cancelled|NotAllowedError/i;
 
 function isCancellation(error: unknown): boolean {
   const code = error instanceof Error && "code" in error ? error.code : "";

@@ -1,10 +1,7 @@
-import { SPARK_TYPE_DETAILS } from "@/components/spark/sparkTypeDetails";
+import { SparkInterestRows } from "@/components/spark/SparkInterestRows";
 import { Column } from "@/components/ui/Column";
 import { FieldMessage } from "@/components/ui/FieldMessage";
-import { Icon } from "@/components/ui/Icon";
-import { OptionRow } from "@/components/ui/OptionRow";
-import { SPARK_TYPES, type SparkType } from "@/types/settings";
-import { SPARK_TYPE_LABELS } from "@/utils/labels";
+import type { SparkType } from "@/types/settings";
 
 type InterestsStepProps = { interests: SparkType[]; onChange: (interests: SparkType[]) => void };
 
@@ -15,18 +12,8 @@ export function InterestsStep({ interests, onChange }: InterestsStepProps) {
 
   return (
     <Column gap="sm">
-      {SPARK_TYPES.map((type) => (
-        <OptionRow
-          key={type}
-          role="checkbox"
-          leading={<Icon icon={SPARK_TYPE_DETAILS[type].icon} />}
-          title={SPARK_TYPE_LABELS[type]}
-          description={SPARK_TYPE_DETAILS[type].description}
-          isSelected={interests.includes(type)}
-          onPress={() => toggleInterest(type)}
-        />
-      ))}
-      <FieldMessage hint="Pick any, or none for a little of everything. You can change this later." />
+      <SparkInterestRows interests={interests} onToggle={toggleInterest} />
+      <FieldMessage hint="Pick any, or none for a little of everything." />
     </Column>
   );
 }

@@ -28,7 +28,7 @@ export function HandleField({ control, currentHandle }: HandleFieldProps) {
       hint={
         availability === "available"
           ? "That handle is available."
-          : "Buddies can find you by it. Use letters, numbers and underscores."
+          : "Buddies can search for it. Letters, numbers and _ only."
       }
       error={availability === "taken" ? "That handle is taken." : null}
       trailing={

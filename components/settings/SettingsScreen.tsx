@@ -92,7 +92,7 @@ export function SettingsScreen() {
       </SettingsGroup>
 
       <SettingsGroup title="Account">
-        {email !== null && <ListRow icon={Mail} title="Email" subtitle={email} />}
+        {email !== null && <ListRow icon={Mail} title="Email" subtitle={email} subtitleLineCount={1} />}
         {isPasskeySupported && (
           <ListRow icon={KeyRound} title="Passkeys" onPress={() => router.push("/settings/passkeys")} />
         )}

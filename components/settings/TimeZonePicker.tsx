@@ -31,6 +31,7 @@ export function TimeZonePicker({ value, onSelect }: TimeZonePickerProps) {
       <ListRow
         title={city}
         subtitle={description}
+        subtitleLineCount={1}
         value={formatTime(toLocalTime(now, timeZone))}
         icon={isSelected ? Check : undefined}
         aria-label={`${city}, ${description}${isSelected ? ", selected" : ""}`}

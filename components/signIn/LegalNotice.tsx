@@ -12,7 +12,7 @@ export function LegalNotice() {
       </Link>{" "}
       and{" "}
       <Link href="/legal/privacy" style={styles.link}>
-        Privacy policy
+        Privacy&nbsp;policy
       </Link>
       .
     </Text>

@@ -43,7 +43,7 @@ export function SignInCodeScreen({ email }: { email: string }) {
         />
       ) : (
         <FieldMessage
-          hint={`It works for ${SIGN_IN_CODE_LIFETIME_MIN} minutes. If it doesn’t arrive, look in your spam folder.`}
+          hint={`It works for ${SIGN_IN_CODE_LIFETIME_MIN} minutes. Not there? Check your spam.`}
         />
       )}
       <Column align="start">

@@ -1,19 +1,14 @@
 import KeyRound from "lucide-react-native/icons/key-round";
-import { StyleSheet, useWindowDimensions } from "react-native";
 
 import { Banner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
-import { Column } from "@/components/ui/Column";
 import { FormTextField } from "@/components/ui/FormTextField";
-import { Logo } from "@/components/ui/Logo";
 import { Screen } from "@/components/ui/Screen";
-import { Text } from "@/components/ui/Text";
 import { useWelcome } from "@/hooks/signIn/useWelcome";
 
 import { LegalNotice } from "./LegalNotice";
 import { SignInError } from "./SignInError";
-
-const LOGO_HEIGHT_FRACTION = 0.29;
+import { WelcomeHero } from "./WelcomeHero";
 
 function SignInForm() {
   const welcome = useWelcome();
@@ -65,23 +60,9 @@ function SignInForm() {
 }
 
 export function WelcomeScreen() {
-  const { height } = useWindowDimensions();
-
   return (
     <Screen footer={<SignInForm />}>
-      <Column gap="xs" align="center" justify="center" style={styles.hero}>
-        <Logo size={height * LOGO_HEIGHT_FRACTION} hasHalo />
-        <Text role="heading" variant="display">
-          Sostenuto
-        </Text>
-        <Text variant="input" tone="muted" align="center">
-          Practice, in good company.
-        </Text>
-      </Column>
+      <WelcomeHero />
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  hero: { flexGrow: 1 },
-});
