@@ -14,6 +14,7 @@ import {
   signInWithCode,
   signOut,
 } from "@/__tests__/support/browser/signIn";
+import { getSignInRecordReference } from "@/functions/signIn/signInRecord";
 
 async function countPushTokens(uid: string): Promise<number> {
   return (await admin.firestore.collection("pushTokens").where("userId", "==", uid).get()).size;
@@ -119,6 +120,8 @@ test("after an offline sign-out, an unsynced change reaches only its own user", 
   await expect(page.getByRole("heading", { name: /Theo/ })).toBeVisible();
   await page.goto("/settings");
   await signOut(page);
+  // The fixture's own sign-in may be less than RESEND_INTERVAL_SEC ago.
+  await getSignInRecordReference(admin.firestore, musician.email).delete();
   await signInWithCode(page, musician.email);
 
   await expect.poll(() => readGoalMin(musician.uid)).toBe(25);
