@@ -1,6 +1,7 @@
 import type { Firestore } from "firebase-admin/firestore";
 
 import { canViewUser, fetchReadablePost } from "@/functions/feed/postAccess";
+import { resolveRoom, resolveRoomMessage } from "@/functions/rooms/reportTargets";
 import { parseOptionalDocument } from "@/functions/shared/documents";
 import type { Account } from "@/types/account";
 import { commentSchema } from "@/types/comment";
@@ -47,6 +48,10 @@ export async function resolveTarget(
       return resolveComment(firestore, reporter, target.parentId, target.id);
     case "user":
       return resolveUser(firestore, reporter, target.id);
+    case "room":
+      return resolveRoom(firestore, reporter, target.id);
+    case "roomMessage":
+      return resolveRoomMessage(firestore, reporter, target.parentId, target.id);
     default:
       return null;
   }
