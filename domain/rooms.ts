@@ -80,6 +80,6 @@ export function getAccessRefusal(
 }
 
 /** Each participant's first instrument, without repeats. */
-export function listRoomInstruments({ participants }: RoomSummary): InstrumentId[] {
+export function listRoomInstruments(participants: Participant[]): InstrumentId[] {
   return [...new Set(participants.flatMap(({ instruments }) => instruments.slice(0, 1)))];
 }

@@ -1,0 +1,75 @@
+import Flag from "lucide-react-native/icons/flag";
+import MessageCircle from "lucide-react-native/icons/message-circle";
+import { useState } from "react";
+import { StyleSheet } from "react-native";
+
+import { ReportSheet } from "@/components/reports/ReportSheet";
+import { Button } from "@/components/ui/Button";
+import { Column } from "@/components/ui/Column";
+import { EmptyState } from "@/components/ui/EmptyState";
+import { IconButton } from "@/components/ui/IconButton";
+import { List } from "@/components/ui/List";
+import { Row } from "@/components/ui/Row";
+import { Section } from "@/components/ui/Section";
+import { controlSizes } from "@/constants/designTokens";
+import type { ChatEntry } from "@/hooks/rooms/useRoomChat";
+import type { ReportTarget } from "@/types/report";
+import type { OutgoingRoomMessage } from "@/types/roomMessage";
+
+import { ChatLine } from "./ChatLine";
+
+const SCROLL_BEHAVIOR = { startRenderingFromBottom: true, autoscrollToBottomThreshold: 0.2 };
+
+type ChatHistoryProps = {
+  roomId: string;
+  entries: ChatEntry[];
+  isReadOnly: boolean;
+  onResend: (message: OutgoingRoomMessage) => void;
+  onClose: () => void;
+};
+
+export function ChatHistory({ roomId, entries, isReadOnly, onResend, onClose }: ChatHistoryProps) {
+  const [reportTarget, setReportTarget] = useState<ReportTarget | null>(null);
+
+  function renderAction({ id, text, authorName, isOwn, hasFailed }: ChatEntry) {
+    if (text === null) return null;
+    if (hasFailed) return <Button variant="text" label="Try again" isDisabled={isReadOnly} onPress={() => onResend({ id, text })} />;
+    if (isOwn) return null;
+    return (
+      <IconButton
+        icon={Flag}
+        size="sm"
+        tone="faint"
+        label={`Report the message by ${authorName}`}
+        isDisabled={isReadOnly}
+        onPress={() => setReportTarget({ type: "roomMessage", id, parentId: roomId })}
+      />
+    );
+  }
+
+  return (
+    <>
+      <Section title="Chat" action={{ label: "Show musicians", onPress: onClose }} />
+      <List
+        items={entries}
+        getKey={({ id }) => id}
+        renderItem={(entry) => (
+          <Row gap="sm" style={styles.row}>
+            <Column paddingVertical="xs" isFlexible>
+              <ChatLine entry={entry} />
+            </Column>
+            {renderAction(entry)}
+          </Row>
+        )}
+        hasGaps={false}
+        maintainVisibleContentPosition={SCROLL_BEHAVIOR}
+        emptyState={<EmptyState icon={MessageCircle} message="No messages yet. The chat lasts as long as the room." />}
+      />
+      <ReportSheet target={reportTarget} onClose={() => setReportTarget(null)} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { minHeight: controlSizes.touchTarget },
+});

@@ -1,0 +1,48 @@
+import { router } from "expo-router";
+import Music from "lucide-react-native/icons/music";
+import Pause from "lucide-react-native/icons/pause";
+import Play from "lucide-react-native/icons/play";
+import Timer from "lucide-react-native/icons/timer";
+import { useState } from "react";
+
+import { PiecePickerSheet } from "@/components/pieces/PiecePickerSheet";
+import { Button } from "@/components/ui/Button";
+import { Row } from "@/components/ui/Row";
+import { useServices } from "@/context/ServicesContext";
+import { useStores } from "@/context/StoresContext";
+import { useKeepRoomAwake } from "@/hooks/rooms/useRoom";
+import { useRunControls } from "@/hooks/timer/useRunControls";
+import { useTimerRun, useTimerSetup } from "@/hooks/timer/useTimer";
+import { useAction } from "@/hooks/useAction";
+import { usePiece } from "@/hooks/usePracticeLog";
+
+/** The timer is local, so these work offline too. */
+export function RoomTimerControls() {
+  const { haptics } = useServices().device;
+  const { timer } = useStores();
+  const run = useTimerRun();
+  const piece = usePiece(useTimerSetup().pieceId);
+  const { pauseRun, resumeRun } = useRunControls();
+  const start = useAction(() => timer.start(), { onSuccess: () => haptics.playLightImpact() });
+  const selectPiece = useAction((pieceId: string | null) => timer.prefillSetup({ pieceId }));
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  useKeepRoomAwake(run?.paused === false);
+
+  if (run !== null) {
+    return (
+      <Row gap="sm" hasEqualWidths>
+        <Button variant="secondary" label="Open timer" icon={Timer} onPress={() => router.dismissTo("/practice")} />
+        <Button label={run.paused ? "Resume" : "Pause"} icon={run.paused ? Play : Pause} isIconFilled onPress={() => (run.paused ? resumeRun() : pauseRun())} />
+      </Row>
+    );
+  }
+  return (
+    <>
+      <Row gap="sm" hasEqualWidths>
+        <Button variant="secondary" label={piece?.title ?? "Piece"} aria-label={piece ? `Change piece, ${piece.title}` : "Choose a piece"} icon={Music} onPress={() => setIsPickerOpen(true)} />
+        <Button label="Start" icon={Play} isIconFilled onPress={() => start.mutate()} />
+      </Row>
+      <PiecePickerSheet isOpen={isPickerOpen} onClose={() => setIsPickerOpen(false)} selectedPieceId={piece?.id ?? null} onSelect={selectPiece.mutate} />
+    </>
+  );
+}

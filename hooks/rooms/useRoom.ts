@@ -1,0 +1,45 @@
+import { router, useFocusEffect, usePathname } from "expo-router";
+import { useCallback, useEffect } from "react";
+import { useStore } from "zustand";
+
+import { useServices } from "@/context/ServicesContext";
+import { useStores } from "@/context/StoresContext";
+import { useToast } from "@/context/ToastContext";
+import type { RoomState } from "@/stores/room/createRoomStore";
+import type { RoomReference } from "@/types/room";
+import { formatRoomExit } from "@/utils/formatRoom";
+
+export function openRoom(roomId: string): void {
+  router.push(`/rooms/${roomId}`);
+}
+
+export function useRoomState(): RoomState {
+  return useStore(useStores().room);
+}
+
+/** The room that the user is in, with its current name. */
+export function useJoinedRoom(): RoomReference | null {
+  return useStore(useStores().room, (state) => state.joinedRoom && (state.room ?? state.joinedRoom));
+}
+
+/** Keeps the screen on while `isRunning` and the room is the visible route. */
+export function useKeepRoomAwake(isRunning: boolean): void {
+  const { keepAwake } = useServices().device;
+  useFocusEffect(useCallback(() => (isRunning ? keepAwake.acquire("room") : undefined), [isRunning, keepAwake]));
+}
+
+/** Announces a removal or a closure on every screen but the room's own, which shows it in place. */
+export function useRoomExitToast(): void {
+  const { room } = useStores();
+  const showToast = useToast();
+  const pathname = usePathname();
+
+  useEffect(
+    () =>
+      room.subscribe(({ exit }, previous) => {
+        if (exit === null || exit === previous.exit || pathname === `/rooms/${exit.room.id}`) return;
+        showToast(formatRoomExit(exit.room.name, exit.reason));
+      }),
+    [pathname, room, showToast],
+  );
+}
