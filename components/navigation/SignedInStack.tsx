@@ -2,6 +2,7 @@ import { Stack } from "expo-router";
 
 import { useCommunityBadgeToast } from "@/hooks/profile/useCommunityBadgeToast";
 import { useNotificationRouting } from "@/hooks/notifications/useNotificationRouting";
+import { useRoomExitToast } from "@/hooks/rooms/useRoom";
 
 import { STACK_OPTIONS } from "./stackOptions";
 
@@ -9,6 +10,7 @@ import { STACK_OPTIONS } from "./stackOptions";
 export function SignedInStack() {
   useNotificationRouting();
   useCommunityBadgeToast();
+  useRoomExitToast();
 
   return <Stack screenOptions={STACK_OPTIONS} />;
 }

@@ -9,7 +9,11 @@ import { useChatForm } from "@/hooks/rooms/useChatForm";
 import { useSendCheer } from "@/hooks/rooms/useCheers";
 import { MAX_ROOM_MESSAGE_LENGTH, type OutgoingRoomMessage } from "@/types/roomMessage";
 
-type ChatComposerProps = { roomId: string; isReadOnly: boolean; onSend: (message: OutgoingRoomMessage) => void };
+type ChatComposerProps = {
+  roomId: string;
+  isReadOnly: boolean;
+  onSend: (message: OutgoingRoomMessage) => void;
+};
 
 /** Its button cheers while the field is empty, and sends otherwise. */
 export function ChatComposer({ roomId, isReadOnly, onSend }: ChatComposerProps) {
@@ -33,9 +37,21 @@ export function ChatComposer({ roomId, isReadOnly, onSend }: ChatComposerProps) 
       </Column>
       <Column paddingVertical="xxs">
         {hasText ? (
-          <IconButton variant="disc" icon={Send} label="Send message" isDisabled={isReadOnly} onPress={submitForm} />
+          <IconButton
+            variant="disc"
+            icon={Send}
+            label="Send message"
+            isDisabled={isReadOnly}
+            onPress={submitForm}
+          />
         ) : (
-          <IconButton variant="disc" icon={HandHeart} label="Cheer everyone on" isDisabled={isReadOnly || !canCheer} onPress={sendCheer} />
+          <IconButton
+            variant="disc"
+            icon={HandHeart}
+            label="Cheer everyone on"
+            isDisabled={isReadOnly || !canCheer}
+            onPress={sendCheer}
+          />
         )}
       </Column>
     </Row>

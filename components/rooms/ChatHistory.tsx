@@ -33,7 +33,15 @@ export function ChatHistory({ roomId, entries, isReadOnly, onResend, onClose }: 
 
   function renderAction({ id, text, authorName, isOwn, hasFailed }: ChatEntry) {
     if (text === null) return null;
-    if (hasFailed) return <Button variant="text" label="Try again" isDisabled={isReadOnly} onPress={() => onResend({ id, text })} />;
+    if (hasFailed)
+      return (
+        <Button
+          variant="text"
+          label="Try again"
+          isDisabled={isReadOnly}
+          onPress={() => onResend({ id, text })}
+        />
+      );
     if (isOwn) return null;
     return (
       <IconButton
@@ -63,7 +71,9 @@ export function ChatHistory({ roomId, entries, isReadOnly, onResend, onClose }: 
         )}
         hasGaps={false}
         maintainVisibleContentPosition={SCROLL_BEHAVIOR}
-        emptyState={<EmptyState icon={MessageCircle} message="No messages yet. The chat lasts as long as the room." />}
+        emptyState={
+          <EmptyState icon={MessageCircle} message="No messages yet. The chat lasts as long as the room." />
+        }
       />
       <ReportSheet target={reportTarget} onClose={() => setReportTarget(null)} />
     </>

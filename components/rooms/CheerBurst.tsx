@@ -3,7 +3,16 @@ import Music from "lucide-react-native/icons/music";
 import Sparkles from "lucide-react-native/icons/sparkles";
 import { useEffect } from "react";
 import { StyleSheet, View } from "react-native";
-import Animated, { Easing, interpolate, ReduceMotion, type SharedValue, useAnimatedStyle, useReducedMotion, useSharedValue, withTiming } from "react-native-reanimated";
+import Animated, {
+  Easing,
+  interpolate,
+  ReduceMotion,
+  type SharedValue,
+  useAnimatedStyle,
+  useReducedMotion,
+  useSharedValue,
+  withTiming,
+} from "react-native-reanimated";
 
 import { Icon } from "@/components/ui/Icon";
 import { Row } from "@/components/ui/Row";
@@ -44,18 +53,23 @@ function Particle({ icon, x, y, progress }: (typeof PARTICLES)[number] & { progr
 export function CheerBurst({ authorName }: { authorName: string }) {
   const isMotionReduced = useReducedMotion();
   const progress = useSharedValue(0);
-  const fadeStyle = useAnimatedStyle(() => ({ opacity: interpolate(progress.get(), FADE.progress, FADE.opacity) }));
+  const fadeStyle = useAnimatedStyle(() => ({
+    opacity: interpolate(progress.get(), FADE.progress, FADE.opacity),
+  }));
   const message = formatCheer(authorName);
   useAnnouncement(message);
 
   useEffect(() => {
-    progress.set(withTiming(1, { duration: BURST_MS, easing: Easing.linear, reduceMotion: ReduceMotion.Never }));
+    progress.set(
+      withTiming(1, { duration: BURST_MS, easing: Easing.linear, reduceMotion: ReduceMotion.Never }),
+    );
   }, [progress]);
 
   return (
     <Animated.View aria-hidden style={[styles.overlay, fadeStyle]}>
       <View style={styles.origin}>
-        {!isMotionReduced && PARTICLES.map((particle) => <Particle key={particle.x} {...particle} progress={progress} />)}
+        {!isMotionReduced &&
+          PARTICLES.map((particle) => <Particle key={particle.x} {...particle} progress={progress} />)}
         <Row gap="sm" style={styles.label}>
           <Icon icon={HandHeart} />
           <Text variant="supportingStrong" tone="accent" numberOfLines={1} style={styles.text}>
@@ -68,7 +82,13 @@ export function CheerBurst({ authorName }: { authorName: string }) {
 }
 
 const styles = StyleSheet.create({
-  overlay: { position: "absolute", left: spacing.lg, right: spacing.lg, bottom: spacing.md, pointerEvents: "none" },
+  overlay: {
+    position: "absolute",
+    left: spacing.lg,
+    right: spacing.lg,
+    bottom: spacing.md,
+    pointerEvents: "none",
+  },
   origin: { alignItems: "center" },
   particle: { position: "absolute" },
   label: {

@@ -48,20 +48,33 @@ export function JoinedRoomScreen({ joinedRoom }: { joinedRoom: RoomReference }) 
       return <RoomPlaceholder isLoading={isOnline && !hasListenerError} />;
     }
     if (isChatOpen) {
-      return <ChatHistory roomId={room.id} entries={entries} isReadOnly={isReadOnly} onResend={sendMessage} onClose={() => setIsChatOpen(false)} />;
+      return (
+        <ChatHistory
+          roomId={room.id}
+          entries={entries}
+          isReadOnly={isReadOnly}
+          onResend={sendMessage}
+          onClose={() => setIsChatOpen(false)}
+        />
+      );
     }
     return <ParticipantGrid room={room} participants={participants} isReadOnly={isReadOnly} />;
   }
 
   const header = (
     <>
-      <StackHeader title={(room ?? joinedRoom).name} action={<Button variant="text" label="Leave" onPress={() => leave.mutate()} />} />
+      <StackHeader
+        title={(room ?? joinedRoom).name}
+        action={<Button variant="text" label="Leave" onPress={() => leave.mutate()} />}
+      />
       {room !== null && <RoomSubheader room={room} isReadOnly={isReadOnly} />}
     </>
   );
   const footer = (
     <Column gap="sm">
-      {!isChatOpen && chat.data !== undefined && <ChatStrip entries={entries} onPress={() => setIsChatOpen(true)} />}
+      {!isChatOpen && chat.data !== undefined && (
+        <ChatStrip entries={entries} onPress={() => setIsChatOpen(true)} />
+      )}
       <ChatComposer roomId={joinedRoom.id} isReadOnly={isReadOnly} onSend={sendMessage} />
       <RoomTimerControls />
     </Column>
@@ -71,7 +84,11 @@ export function JoinedRoomScreen({ joinedRoom }: { joinedRoom: RoomReference }) 
     <Screen header={header} footer={footer} isScrollable={false} gap="sm">
       <ConnectionBanner message="You’re offline. The room is read-only; your timer still works." />
       {isOnline && hasListenerError && (
-        <Banner icon={WifiOff} message="Connection lost. The room is read-only for now." action={{ label: "Try again", onPress: retryListeners }} />
+        <Banner
+          icon={WifiOff}
+          message="Connection lost. The room is read-only for now."
+          action={{ label: "Try again", onPress: retryListeners }}
+        />
       )}
       {renderContent()}
       {newCheer !== null && <CheerBurst key={newCheer.sentAt} authorName={newCheer.authorName} />}

@@ -27,17 +27,34 @@ export function ParticipantGrid({ room, participants, isReadOnly }: ParticipantG
   const [selectedProfile, setSelectedProfile] = useState<Participant | null>(null);
 
   function listActions(profile: Participant): MenuAction[] {
-    const viewAction = { label: "View profile", icon: UserRound, onPress: () => openMusicianProfile(profile.id) };
-    const removeAction = { label: "Remove from room", icon: UserRoundX, isDestructive: true, onPress: () => remove.mutate(profile) };
+    const viewAction = {
+      label: "View profile",
+      icon: UserRound,
+      onPress: () => openMusicianProfile(profile.id),
+    };
+    const removeAction = {
+      label: "Remove from room",
+      icon: UserRoundX,
+      isDestructive: true,
+      onPress: () => remove.mutate(profile),
+    };
     return room.hostId === uid && !isReadOnly ? [viewAction, removeAction] : [viewAction];
   }
 
   return (
     <>
-      <ScrollView indicatorStyle="white" keyboardDismissMode="on-drag" style={styles.scroll} contentContainerStyle={styles.grid}>
+      <ScrollView
+        indicatorStyle="white"
+        keyboardDismissMode="on-drag"
+        style={styles.scroll}
+        contentContainerStyle={styles.grid}
+      >
         {participants.map((participant) => (
           <View key={participant.profile.id} style={styles.cell}>
-            <ParticipantTile participant={participant} onPress={participant.isOwn ? undefined : () => setSelectedProfile(participant.profile)} />
+            <ParticipantTile
+              participant={participant}
+              onPress={participant.isOwn ? undefined : () => setSelectedProfile(participant.profile)}
+            />
           </View>
         ))}
         {participants.length === 1 && !isRoomFull(room) && (

@@ -22,7 +22,12 @@ const RING_STROKE_WIDTH = 3;
 
 function RunRing({ timing, children }: { timing: RunTiming; children: ReactNode }) {
   return (
-    <ProgressRing size={RING_SIZE} strokeWidth={RING_STROKE_WIDTH} progress={useElapsedSec(timing) / FULL_RING_SEC} tone={timing.paused ? "faint" : "accent"}>
+    <ProgressRing
+      size={RING_SIZE}
+      strokeWidth={RING_STROKE_WIDTH}
+      progress={useElapsedSec(timing) / FULL_RING_SEC}
+      tone={timing.paused ? "faint" : "accent"}
+    >
       {children}
     </ProgressRing>
   );
@@ -37,7 +42,13 @@ function RunDigits({ timing }: { timing: RunTiming }) {
 }
 
 /** Only the ring and the digits re-render each second. */
-export function ParticipantTile({ participant, onPress }: { participant: LiveParticipant; onPress?: () => void }) {
+export function ParticipantTile({
+  participant,
+  onPress,
+}: {
+  participant: LiveParticipant;
+  onPress?: () => void;
+}) {
   const { profile, status, isOwn, isHost, isAway } = participant;
   const { pieceTitle, timerStartedAt, accumulatedSec } = status;
   const hasRun = timerStartedAt !== null;
@@ -61,7 +72,9 @@ export function ParticipantTile({ participant, onPress }: { participant: LivePar
           )}
         </Row>
         <Text variant="supporting" tone="muted" align="center" numberOfLines={3} style={styles.content}>
-          {hasRun ? ["practicing", pieceTitle].filter(Boolean).join("\n") : formatInstruments(profile.instruments)}
+          {hasRun
+            ? ["practicing", pieceTitle].filter(Boolean).join("\n")
+            : (pieceTitle ?? formatInstruments(profile.instruments))}
         </Text>
         {timing.paused ? (
           <Text variant="stat" tone="faint">

@@ -56,7 +56,9 @@ export function RoomCard({ room, isJoined, isJoining, onEnter }: RoomCardProps) 
           </Row>
         )}
         <Text variant="caption" tone="muted" numberOfLines={2} isFlexible>
-          {participants.length === 0 ? "Nobody here yet" : formatInstruments(listRoomInstruments(participants))}
+          {participants.length === 0
+            ? "Nobody here yet"
+            : formatInstruments(listRoomInstruments(participants))}
         </Text>
         <Button
           // A seat may have opened since the list loaded, so a full room still asks the server.

@@ -13,7 +13,11 @@ export function RoomChip() {
   if (room === null) return null;
 
   return (
-    <PressableScale aria-label={`Open your room, ${room.name}`} onPress={() => openRoom(room.id)} style={styles.target}>
+    <PressableScale
+      aria-label={`Open your room, ${room.name}`}
+      onPress={() => openRoom(room.id)}
+      style={styles.target}
+    >
       <Row gap="sm" style={styles.pill}>
         <LiveDot />
         <Text variant="supporting" numberOfLines={1} style={styles.label}>
@@ -25,7 +29,12 @@ export function RoomChip() {
 }
 
 const styles = StyleSheet.create({
-  target: { alignSelf: "flex-start", maxWidth: "100%", minHeight: controlSizes.touchTarget, justifyContent: "center" },
+  target: {
+    alignSelf: "flex-start",
+    maxWidth: "100%",
+    minHeight: controlSizes.touchTarget,
+    justifyContent: "center",
+  },
   pill: {
     minHeight: controlSizes.pill,
     paddingHorizontal: spacing.md,

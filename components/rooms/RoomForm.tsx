@@ -8,7 +8,12 @@ import { Stepper } from "@/components/ui/Stepper";
 import { Text } from "@/components/ui/Text";
 import { useJoinedRoom } from "@/hooks/rooms/useRoom";
 import { type RoomFormOptions, useRoomForm } from "@/hooks/rooms/useRoomForm";
-import { MAX_ROOM_CAPACITY, MAX_ROOM_NAME_LENGTH, MAX_ROOM_TOPIC_LENGTH, MIN_ROOM_CAPACITY } from "@/types/room";
+import {
+  MAX_ROOM_CAPACITY,
+  MAX_ROOM_NAME_LENGTH,
+  MAX_ROOM_TOPIC_LENGTH,
+  MIN_ROOM_CAPACITY,
+} from "@/types/room";
 
 const VISIBILITY_OPTIONS = [
   { value: "public", label: "Everyone" },
@@ -22,22 +27,47 @@ export function RoomForm(options: RoomFormOptions) {
 
   return (
     <Column gap="lg">
-      <FormTextField control={control} name="name" label="Name" placeholder="Evening Strings" autoCapitalize="words" maxCharacters={MAX_ROOM_NAME_LENGTH} />
-      <FormTextField control={control} name="topic" label="Topic" placeholder="Slow practice, no rush (optional)" returnKeyType="done" maxCharacters={MAX_ROOM_TOPIC_LENGTH} />
+      <FormTextField
+        control={control}
+        name="name"
+        label="Name"
+        placeholder="Evening Strings"
+        autoCapitalize="words"
+        maxCharacters={MAX_ROOM_NAME_LENGTH}
+      />
+      <FormTextField
+        control={control}
+        name="topic"
+        label="Topic"
+        placeholder="Slow practice, no rush (optional)"
+        returnKeyType="done"
+        maxCharacters={MAX_ROOM_TOPIC_LENGTH}
+      />
       {isNew && (
         <>
           <Controller
             control={control}
             name="capacity"
             render={({ field }) => (
-              <Stepper label="Seats" value={field.value} min={MIN_ROOM_CAPACITY} max={MAX_ROOM_CAPACITY} onChange={field.onChange} />
+              <Stepper
+                label="Seats"
+                value={field.value}
+                min={MIN_ROOM_CAPACITY}
+                max={MAX_ROOM_CAPACITY}
+                onChange={field.onChange}
+              />
             )}
           />
           <Controller
             control={control}
             name="visibility"
             render={({ field }) => (
-              <SegmentedControl label="Who can join" options={VISIBILITY_OPTIONS} value={field.value} onChange={field.onChange} />
+              <SegmentedControl
+                label="Who can join"
+                options={VISIBILITY_OPTIONS}
+                value={field.value}
+                onChange={field.onChange}
+              />
             )}
           />
           <Text variant="supporting" tone="muted">

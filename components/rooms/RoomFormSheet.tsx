@@ -25,7 +25,12 @@ export function RoomFormSheet({ isOpen, onClose, room, onSaved }: RoomFormSheetP
   }
 
   return (
-    <Sheet isOpen={isOpen} onClose={requestClose} onClosed={reportSavedRoom} title={room ? "Rename room" : "New room"}>
+    <Sheet
+      isOpen={isOpen}
+      onClose={requestClose}
+      onClosed={reportSavedRoom}
+      title={room ? "Rename room" : "New room"}
+    >
       <RoomForm
         room={room}
         onDirtyChange={setIsDirty}

@@ -23,7 +23,8 @@ function TileSkeleton() {
 
 /** Takes the place of the participants until their first snapshot. */
 export function RoomPlaceholder({ isLoading }: { isLoading: boolean }) {
-  if (!isLoading) return <EmptyState icon={UsersRound} message="Everyone appears here once you’re connected." />;
+  if (!isLoading)
+    return <EmptyState icon={UsersRound} message="Everyone appears here once you’re connected." />;
 
   return (
     <Column role="progressbar" aria-label="Loading the room" isFlexible style={styles.clipped}>

@@ -42,9 +42,20 @@ export function RoomSubheader({ room, isReadOnly }: { room: Room; isReadOnly: bo
         <Text variant="supporting" tone="muted" align="center" numberOfLines={2} isFlexible>
           {joinDetails(formatOccupancy(room), room.topic)}
         </Text>
-        <IconButton icon={Ellipsis} tone="muted" label="Room options" isDisabled={isReadOnly} onPress={() => setIsMenuOpen(true)} />
+        <IconButton
+          icon={Ellipsis}
+          tone="muted"
+          label="Room options"
+          isDisabled={isReadOnly}
+          onPress={() => setIsMenuOpen(true)}
+        />
       </Row>
-      <ActionSheet isOpen={isMenuOpen} onClose={() => setIsMenuOpen(false)} title={room.name} actions={actions} />
+      <ActionSheet
+        isOpen={isMenuOpen}
+        onClose={() => setIsMenuOpen(false)}
+        title={room.name}
+        actions={actions}
+      />
       <RoomFormSheet isOpen={isFormOpen} onClose={() => setIsFormOpen(false)} room={room} />
       <ReportSheet target={reportTarget} onClose={() => setReportTarget(null)} />
     </>

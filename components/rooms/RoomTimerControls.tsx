@@ -14,14 +14,13 @@ import { useKeepRoomAwake } from "@/hooks/rooms/useRoom";
 import { useRunControls } from "@/hooks/timer/useRunControls";
 import { useTimerRun, useTimerSetup } from "@/hooks/timer/useTimer";
 import { useAction } from "@/hooks/useAction";
-import { usePiece } from "@/hooks/usePracticeLog";
 
 /** The timer is local, so these work offline too. */
 export function RoomTimerControls() {
   const { haptics } = useServices().device;
   const { timer } = useStores();
   const run = useTimerRun();
-  const piece = usePiece(useTimerSetup().pieceId);
+  const setup = useTimerSetup();
   const { pauseRun, resumeRun } = useRunControls();
   const start = useAction(() => timer.start(), { onSuccess: () => haptics.playLightImpact() });
   const selectPiece = useAction((pieceId: string | null) => timer.prefillSetup({ pieceId }));
@@ -31,18 +30,33 @@ export function RoomTimerControls() {
   if (run !== null) {
     return (
       <Row gap="sm" hasEqualWidths>
-        <Button variant="secondary" label="Open timer" icon={Timer} onPress={() => router.dismissTo("/practice")} />
-        <Button label={run.paused ? "Resume" : "Pause"} icon={run.paused ? Play : Pause} isIconFilled onPress={() => (run.paused ? resumeRun() : pauseRun())} />
+        <Button
+          variant="secondary"
+          label="Open timer"
+          icon={Timer}
+          onPress={() => router.dismissTo("/practice")}
+        />
+        <Button
+          label={run.paused ? "Resume" : "Pause"}
+          icon={run.paused ? Play : Pause}
+          isIconFilled
+          onPress={() => (run.paused ? resumeRun() : pauseRun())}
+        />
       </Row>
     );
   }
   return (
     <>
       <Row gap="sm" hasEqualWidths>
-        <Button variant="secondary" label={piece?.title ?? "Piece"} aria-label={piece ? `Change piece, ${piece.title}` : "Choose a piece"} icon={Music} onPress={() => setIsPickerOpen(true)} />
+        <Button variant="secondary" label="Pick piece" icon={Music} onPress={() => setIsPickerOpen(true)} />
         <Button label="Start" icon={Play} isIconFilled onPress={() => start.mutate()} />
       </Row>
-      <PiecePickerSheet isOpen={isPickerOpen} onClose={() => setIsPickerOpen(false)} selectedPieceId={piece?.id ?? null} onSelect={selectPiece.mutate} />
+      <PiecePickerSheet
+        isOpen={isPickerOpen}
+        onClose={() => setIsPickerOpen(false)}
+        selectedPieceId={setup.pieceId}
+        onSelect={selectPiece.mutate}
+      />
     </>
   );
 }

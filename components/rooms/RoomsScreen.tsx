@@ -61,14 +61,28 @@ export function RoomsScreen() {
 
   const headerActions = (
     <>
-      <IconButton variant="framed" icon={Plus} label="New room" isDisabled={!isOnline} onPress={() => setIsFormOpen(true)} />
+      <IconButton
+        variant="framed"
+        icon={Plus}
+        label="New room"
+        isDisabled={!isOnline}
+        onPress={() => setIsFormOpen(true)}
+      />
       <ProfileButton />
     </>
   );
   const emptyState = isOnline ? (
-    <EmptyState icon={UsersRound} {...EMPTY_TEXTS[filter]} action={{ label: "Open a room", onPress: () => setIsFormOpen(true) }} />
+    <EmptyState
+      icon={UsersRound}
+      {...EMPTY_TEXTS[filter]}
+      action={{ label: "Open a room", onPress: () => setIsFormOpen(true) }}
+    />
   ) : (
-    <EmptyState icon={WifiOff} title="You’re offline" message="Rooms need a connection. Your timer doesn’t." />
+    <EmptyState
+      icon={WifiOff}
+      title="You’re offline"
+      message="Rooms need a connection. Your timer doesn’t."
+    />
   );
 
   return (

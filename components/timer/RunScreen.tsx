@@ -4,6 +4,7 @@ import { StyleSheet } from "react-native";
 
 import { MetronomeTile } from "@/components/metronome/MetronomeTile";
 import { RecordTile } from "@/components/recordings/RecordTile";
+import { RoomChip } from "@/components/rooms/RoomChip";
 import { TimerSparkPrompt } from "@/components/spark/TimerSparkPrompt";
 import { TunerTile } from "@/components/tuner/TunerTile";
 import { Column } from "@/components/ui/Column";
@@ -28,7 +29,9 @@ export function RunScreen({ run }: { run: TimerRun }) {
 
   const header = (
     <Row gap="md" paddingVertical="sm">
-      <Row isFlexible />
+      <Column isFlexible>
+        <RoomChip />
+      </Column>
       <IconButton
         variant="framed"
         icon={isFullScreen ? Minimize2 : Maximize2}

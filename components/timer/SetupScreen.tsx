@@ -5,6 +5,7 @@ import { MetronomeTile } from "@/components/metronome/MetronomeTile";
 import { ProfileButton } from "@/components/navigation/ProfileButton";
 import { PieceField } from "@/components/pieces/PieceField";
 import { QuickLogTile } from "@/components/quickLog/QuickLogTile";
+import { RoomChip } from "@/components/rooms/RoomChip";
 import { TimerSparkPrompt } from "@/components/spark/TimerSparkPrompt";
 import { TunerTile } from "@/components/tuner/TunerTile";
 import { Button } from "@/components/ui/Button";
@@ -29,6 +30,7 @@ export function SetupScreen() {
       header={<TabHeader title="Practice" actions={<ProfileButton />} />}
       footer={<Button label="Start" icon={Play} isIconFilled onPress={startRun} />}
     >
+      <RoomChip />
       <TimerSparkPrompt />
       <Section title="Piece">
         <PieceField value={pieceId} onChange={selectPiece} />

@@ -9,6 +9,7 @@ import { runWithShutdown } from "@/dev/launcher/ShutdownStack";
 import { prepareBackend, startBackend } from "@/dev/launcher/startBackend";
 import { startJobScheduler } from "@/dev/launcher/startJobScheduler";
 import { seedDatabase } from "@/dev/seed/seedDatabase";
+import { startDemoRooms } from "@/dev/seed/startDemoRooms";
 import { TEST_LOGINS } from "@/dev/seed/testLogins";
 import { CommandError } from "@/scripts/runCommand";
 
@@ -25,6 +26,7 @@ runWithShutdown(async (shutdown, args) => {
   console.log("Seeding the database...");
   const dependencies = connectAdmin(shutdown);
   await seedDatabase(dependencies);
+  await startDemoRooms(shutdown, dependencies);
   startJobScheduler(shutdown, dependencies);
 
   const ports = readPorts();

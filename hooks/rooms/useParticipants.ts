@@ -30,11 +30,17 @@ export function useParticipants(room: Room | null) {
   const hiddenUserIds = useHiddenUserIds();
   const isOnline = useIsOnline();
   const now = useNow(AWAY_CHECK_INTERVAL_MS);
-  const ownStatus = getPracticeStatus(useTimerRun(), usePiece(useTimerSetup().pieceId));
+  const run = useTimerRun();
+  const piece = usePiece(useTimerSetup().pieceId);
+  // During a run the user sees what the others see; before it, the piece that Start will use.
+  const ownStatus = run
+    ? getPracticeStatus(run, piece)
+    : { ...IDLE_STATUS, pieceTitle: piece?.title ?? null };
   const roomId = room?.id;
   const subscription = useSubscription(
     useCallback(
-      (observer: Observer<RoomPresence[]>) => (roomId ? api.rooms.subscribeToPresence(roomId, observer) : () => undefined),
+      (observer: Observer<RoomPresence[]>) =>
+        roomId ? api.rooms.subscribeToPresence(roomId, observer) : () => undefined,
       [api, roomId],
     ),
   );

@@ -25,7 +25,9 @@ export function useJoinedRoom(): RoomReference | null {
 /** Keeps the screen on while `isRunning` and the room is the visible route. */
 export function useKeepRoomAwake(isRunning: boolean): void {
   const { keepAwake } = useServices().device;
-  useFocusEffect(useCallback(() => (isRunning ? keepAwake.acquire("room") : undefined), [isRunning, keepAwake]));
+  useFocusEffect(
+    useCallback(() => (isRunning ? keepAwake.acquire("room") : undefined), [isRunning, keepAwake]),
+  );
 }
 
 /** Announces a removal or a closure on every screen but the room's own, which shows it in place. */

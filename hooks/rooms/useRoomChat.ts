@@ -28,7 +28,8 @@ export function useRoomChat(roomId: string, room: Room | null) {
   const isAdmitted = room !== null;
   const subscription = useSubscription(
     useCallback(
-      (observer: Observer<RoomMessage[]>) => (isAdmitted ? api.rooms.subscribeToMessages(roomId, observer) : () => undefined),
+      (observer: Observer<RoomMessage[]>) =>
+        isAdmitted ? api.rooms.subscribeToMessages(roomId, observer) : () => undefined,
       [api, isAdmitted, roomId],
     ),
   );
@@ -47,9 +48,14 @@ export function useRoomChat(roomId: string, room: Room | null) {
   const messages: RoomMessage[] = [
     ...snapshotMessages.filter(({ id }) => !unsentIds.includes(id)),
     ...unsentMessages.map((message) => ({ ...message, authorId: uid, sentAt: null })),
-  ].filter(({ id, authorId }) => !hiddenUserIds.includes(authorId) && !isReported({ type: "roomMessage", id, parentId: roomId }));
+  ].filter(
+    ({ id, authorId }) =>
+      !hiddenUserIds.includes(authorId) && !isReported({ type: "roomMessage", id, parentId: roomId }),
+  );
 
-  const departedIds = messages.map(({ authorId }) => authorId).filter((id) => !room?.participantIds.includes(id));
+  const departedIds = messages
+    .map(({ authorId }) => authorId)
+    .filter((id) => !room?.participantIds.includes(id));
   const authors = [...(room?.participants ?? []), ...useProfiles([...new Set(departedIds)])];
 
   // A suspended or deleted author has no visible profile, which hides their messages.

@@ -13,12 +13,13 @@ function getWarning(unsyncedCount: number): string {
 /** Asks, then signs out. It works offline. Disposing of the stores then cancels the reminders and clears the cache. */
 export function useSignOut() {
   const { api } = useServices();
-  const { practiceLog, notifications, feed } = useStores();
+  const { practiceLog, room, notifications, feed } = useStores();
   const confirm = useConfirm();
 
   const signOut = useAction(async () => {
     // These need the ID token, so they precede the sign-out. None of them rejects.
     await Promise.all([notifications.unregisterToken(), feed.withdrawPracticingNow()]);
+    await room.leaveRoom();
     await api.auth.signOut();
   });
 
