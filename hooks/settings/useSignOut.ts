@@ -17,9 +17,8 @@ export function useSignOut() {
   const confirm = useConfirm();
 
   const signOut = useAction(async () => {
-    // These need the ID token, so they precede the sign-out. None of them rejects.
-    await Promise.all([notifications.unregisterToken(), feed.withdrawPracticingNow()]);
-    await room.leaveRoom();
+    // These need the ID token, so they precede the sign-out. None of them rejects for a network failure.
+    await Promise.all([notifications.unregisterToken(), feed.withdrawPracticingNow(), room.leaveRoom()]);
     await api.auth.signOut();
   });
 
