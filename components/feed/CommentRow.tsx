@@ -2,6 +2,7 @@ import Ellipsis from "lucide-react-native/icons/ellipsis";
 import { StyleSheet } from "react-native";
 
 import { MusicianAvatar } from "@/components/musician/MusicianAvatar";
+import { openMusicianProfile } from "@/components/musician/musicianRoute";
 import { Column } from "@/components/ui/Column";
 import { IconButton } from "@/components/ui/IconButton";
 import { PressableScale } from "@/components/ui/PressableScale";
@@ -11,7 +12,6 @@ import { controlSizes } from "@/constants/designTokens";
 import type { AuthoredComment } from "@/hooks/feed/useComments";
 
 import { Age } from "./Age";
-import { openMusician } from "./navigation";
 
 export function CommentRow({ comment, onOpenMenu }: { comment: AuthoredComment; onOpenMenu: () => void }) {
   const { author, text, createdAt } = comment;
@@ -20,7 +20,7 @@ export function CommentRow({ comment, onOpenMenu }: { comment: AuthoredComment; 
     <Row gap="xs" align="start">
       <PressableScale
         aria-label={author.displayName}
-        onPress={() => openMusician(author.id)}
+        onPress={() => openMusicianProfile(author.id)}
         style={styles.avatar}
       >
         <MusicianAvatar profile={author} size="sm" />

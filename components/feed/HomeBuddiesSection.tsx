@@ -1,6 +1,7 @@
 import { ScrollView, StyleSheet } from "react-native";
 
 import { MusicianAvatar } from "@/components/musician/MusicianAvatar";
+import { openMusicianProfile } from "@/components/musician/musicianRoute";
 import { Column } from "@/components/ui/Column";
 import { PressableScale } from "@/components/ui/PressableScale";
 import { Row } from "@/components/ui/Row";
@@ -14,7 +15,6 @@ import type { PracticingNow } from "@/types/practicingNow";
 import { formatDuration, toWholeMinutes } from "@/utils/formatDuration";
 import { getFirstName } from "@/utils/labels";
 
-import { openMusician } from "./navigation";
 import { NoBuddiesState } from "./NoBuddiesState";
 
 function RunMinutes({ run }: { run: PracticingNow }) {
@@ -25,7 +25,7 @@ function RunMinutes({ run }: { run: PracticingNow }) {
 
 function BuddyItem({ profile, run }: PracticingBuddy) {
   return (
-    <PressableScale onPress={() => openMusician(profile.id)}>
+    <PressableScale onPress={() => openMusicianProfile(profile.id)}>
       <Row gap="sm">
         <MusicianAvatar profile={profile} isLive={!run.paused} />
         <Column>

@@ -1,4 +1,5 @@
 import { MusicianAvatar } from "@/components/musician/MusicianAvatar";
+import { openMusicianProfile } from "@/components/musician/musicianRoute";
 import { Card } from "@/components/ui/Card";
 import { Column } from "@/components/ui/Column";
 import { Row } from "@/components/ui/Row";
@@ -6,11 +7,10 @@ import { Text } from "@/components/ui/Text";
 import type { Profile } from "@/types/profile";
 
 import { Age } from "./Age";
-import { openMusician } from "./navigation";
 
 export function NewBuddyRow({ buddy, createdAt }: { buddy: Profile; createdAt: number }) {
   return (
-    <Card paddingVertical="md" onPress={() => openMusician(buddy.id)}>
+    <Card paddingVertical="md" onPress={() => openMusicianProfile(buddy.id)}>
       <Row gap="md">
         <MusicianAvatar profile={buddy} />
         <Column isFlexible>

@@ -3,6 +3,7 @@ import Globe from "lucide-react-native/icons/globe";
 import { StyleSheet, View } from "react-native";
 
 import { MusicianAvatar } from "@/components/musician/MusicianAvatar";
+import { openMusicianProfile } from "@/components/musician/musicianRoute";
 import { Column } from "@/components/ui/Column";
 import { Icon } from "@/components/ui/Icon";
 import { IconButton } from "@/components/ui/IconButton";
@@ -14,12 +15,11 @@ import type { AuthoredPost } from "@/hooks/feed/usePost";
 import { formatInstruments } from "@/utils/labels";
 
 import { Age } from "./Age";
-import { openMusician } from "./navigation";
 
 export function PostHeader({ post, author, onOpenMenu }: AuthoredPost & { onOpenMenu: () => void }) {
   return (
     <Row>
-      <PressableScale onPress={() => openMusician(author.id)} style={styles.author}>
+      <PressableScale onPress={() => openMusicianProfile(author.id)} style={styles.author}>
         <MusicianAvatar profile={author} />
         <Column isFlexible>
           <Text variant="bodyStrong" numberOfLines={1}>

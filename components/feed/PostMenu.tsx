@@ -3,14 +3,13 @@ import Trash from "lucide-react-native/icons/trash";
 import User from "lucide-react-native/icons/user";
 import { useState } from "react";
 
+import { openMusicianProfile } from "@/components/musician/musicianRoute";
 import { ReportSheet } from "@/components/reports/ReportSheet";
 import { ActionSheet, type MenuAction } from "@/components/ui/ActionSheet";
 import { useStores } from "@/context/StoresContext";
 import { useDeletePost } from "@/hooks/feed/useDeletePost";
 import type { Post } from "@/types/post";
 import type { ReportTarget } from "@/types/report";
-
-import { openMusician } from "./navigation";
 
 type PostMenuProps = {
   /** The menu is open while this is not null. */
@@ -37,7 +36,7 @@ export function PostMenu({ post, onClose, onDeleted }: PostMenuProps) {
           },
         ]
       : [
-          { label: "View profile", icon: User, onPress: () => openMusician(authorId) },
+          { label: "View profile", icon: User, onPress: () => openMusicianProfile(authorId) },
           { label: "Report post", icon: Flag, onPress: () => setReportTarget({ type: "post", id }) },
         ];
   }

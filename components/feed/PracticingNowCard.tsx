@@ -1,4 +1,5 @@
 import { MusicianAvatar } from "@/components/musician/MusicianAvatar";
+import { openMusicianProfile } from "@/components/musician/musicianRoute";
 import { Card } from "@/components/ui/Card";
 import { Column } from "@/components/ui/Column";
 import { PressableScale } from "@/components/ui/PressableScale";
@@ -9,8 +10,6 @@ import { useElapsedSec } from "@/hooks/timer/useElapsedSec";
 import type { PracticingNow } from "@/types/practicingNow";
 import { formatClock } from "@/utils/formatDuration";
 import { getFirstName } from "@/utils/labels";
-
-import { openMusician } from "./navigation";
 
 function RunClock({ run }: { run: PracticingNow }) {
   const elapsedSec = useElapsedSec(run);
@@ -34,7 +33,7 @@ export function PracticingNowCard() {
   return (
     <Card paddingVertical="md">
       {buddies.map(({ profile, run }) => (
-        <PressableScale key={profile.id} onPress={() => openMusician(profile.id)}>
+        <PressableScale key={profile.id} onPress={() => openMusicianProfile(profile.id)}>
           <Row gap="md">
             <MusicianAvatar profile={profile} isLive={!run.paused} />
             <Column isFlexible>

@@ -13,6 +13,8 @@ import { useWinForm } from "@/hooks/feed/useWinForm";
 import { useIsOnline } from "@/hooks/useConnection";
 import { MAX_WIN_LENGTH, type PostVisibility } from "@/types/post";
 
+import { RecordingField } from "./RecordingField";
+
 const VISIBILITY_OPTIONS = [
   { value: "buddies", label: "Buddies" },
   { value: "public", label: "Everyone" },
@@ -23,8 +25,8 @@ const VISIBILITY_DESCRIPTIONS: Record<PostVisibility, string> = {
   public: "It also appears on your profile. Only you see its cheers.",
 };
 
-export function WinComposerScreen() {
-  const { control, isSharing, submitForm } = useWinForm();
+export function WinComposerScreen({ sessionId }: { sessionId: string | null }) {
+  const { control, recording, setRecording, isSharing, submitForm } = useWinForm(sessionId);
   const isOnline = useIsOnline();
 
   return (
@@ -44,6 +46,7 @@ export function WinComposerScreen() {
         autoFocus
         style={textVariants.quote}
       />
+      <RecordingField recording={recording} onChange={setRecording} />
       <Controller
         control={control}
         name="visibility"

@@ -6,6 +6,7 @@ import type { FunctionDependencies } from "@/functions/shared/dependencies";
 import type { Account } from "@/types/account";
 import { AppError } from "@/types/appError";
 import type { PostInput } from "@/types/post";
+import { getRecordingFilePath } from "@/types/recording";
 
 const URL_LIFETIME_MIN = 10;
 
@@ -21,5 +22,7 @@ export async function getPostRecordingUrl(
     throw new AppError("notFound", `postId ${postId} has no available recording`);
   }
   const expiresAt = addMinutes(clock.getNow(), URL_LIFETIME_MIN);
-  return { url: await urlSigner.signReadUrl(`recordings/${post.authorId}/${recording.fileId}`, expiresAt) };
+  return {
+    url: await urlSigner.signReadUrl(getRecordingFilePath(post.authorId, recording.fileId), expiresAt),
+  };
 }

@@ -9,6 +9,7 @@ import {
   type TestUser,
   waitForAssertion,
 } from "@/__tests__/support/backend";
+import { findMiddayTimeZone } from "@/__tests__/support/browser/findMiddayTimeZone";
 import { createAuthorAndBuddy, fetchFeedItems, waitForPointer } from "@/__tests__/support/feed";
 import { addDaysToDate, toLocalDate } from "@/domain/calendar";
 import { getSessionCardId } from "@/domain/posts";
@@ -17,8 +18,6 @@ import { syncSessionCard } from "@/functions/feed/sessionCards";
 import type { Piece } from "@/types/piece";
 import type { SessionCardEntry } from "@/types/post";
 import type { Session } from "@/types/session";
-
-import { findMiddayTimeZone } from "@/__tests__/support/browser/findMiddayTimeZone";
 
 // The triggers read the system clock, so the authors live where the date cannot change during a test.
 const TIME_ZONE = findMiddayTimeZone(new Date());
