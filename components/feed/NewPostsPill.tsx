@@ -5,7 +5,7 @@ import Animated, { FadeIn } from "react-native-reanimated";
 import { Button } from "@/components/ui/Button";
 import { motion, spacing } from "@/constants/designTokens";
 
-/** Floats over the top of the list, so that its arrival moves nothing. */
+/** Floats over the list, so that its arrival moves nothing. */
 export function NewPostsPill({ onPress }: { onPress: () => void }) {
   return (
     <Animated.View entering={FadeIn.duration(motion.transitionMs)} style={styles.pill}>
@@ -15,5 +15,5 @@ export function NewPostsPill({ onPress }: { onPress: () => void }) {
 }
 
 const styles = StyleSheet.create({
-  pill: { position: "absolute", top: spacing.sm, alignSelf: "center" },
+  pill: { position: "absolute", bottom: spacing.md, alignSelf: "center" },
 });

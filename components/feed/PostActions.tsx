@@ -42,7 +42,7 @@ export function PostActions({ post, author, onComment }: AuthoredPost & { onComm
 
   return (
     <Row style={styles.actions}>
-      <Row isFlexible isWrapping style={styles.reactions}>
+      <Row gap="lg" isFlexible isWrapping>
         {isOwnPost ? (
           <CheerCount count={cheerCount} />
         ) : (
@@ -75,6 +75,5 @@ export function PostActions({ post, author, onComment }: AuthoredPost & { onComm
 // The 44-point targets extend into the card's padding, which aligns their visible parts with the text.
 const styles = StyleSheet.create({
   actions: { marginTop: -spacing.xs, marginBottom: -spacing.xs },
-  reactions: { columnGap: spacing.lg },
   share: { marginRight: -spacing.md },
 });

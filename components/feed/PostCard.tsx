@@ -38,11 +38,13 @@ export function PostCard({ post, author, onOpenMenu, hasCommentLink = true }: Po
       <PostHeader post={post} author={author} onOpenMenu={() => onOpenMenu(post)} />
       {post.hidden && <Banner icon={EyeOff} message="Only you can see this while a moderator reviews it." />}
       {post.kind === "session" ? <SessionEntries entries={post.entries} /> : <WinContent win={post} />}
-      <PostActions
-        post={post}
-        author={author}
-        onComment={hasCommentLink ? () => router.push(`/posts/${post.id}`) : undefined}
-      />
+      {!post.hidden && (
+        <PostActions
+          post={post}
+          author={author}
+          onComment={hasCommentLink ? () => router.push(`/posts/${post.id}`) : undefined}
+        />
+      )}
     </Card>
   );
 }

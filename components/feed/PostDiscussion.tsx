@@ -59,11 +59,7 @@ export function PostDiscussion({
           <EmptyState
             isCompact
             icon={MessageCircle}
-            message={
-              isLoading
-                ? "Comments will load when you’re back online."
-                : "No comments yet. A kind word goes far."
-            }
+            message={isLoading ? "Comments will load when you’re back online." : "No comments yet."}
           />
         }
         isLoading={isLoading && isOnline}

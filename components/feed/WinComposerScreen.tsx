@@ -1,4 +1,5 @@
 import { Controller } from "react-hook-form";
+import { StyleSheet } from "react-native";
 
 import { ConnectionBanner } from "@/components/sync/ConnectionBanner";
 import { Button } from "@/components/ui/Button";
@@ -8,7 +9,7 @@ import { Section } from "@/components/ui/Section";
 import { SegmentedControl } from "@/components/ui/SegmentedControl";
 import { StackHeader } from "@/components/ui/StackHeader";
 import { Text } from "@/components/ui/Text";
-import { textVariants } from "@/constants/designTokens";
+import { controlSizes, textVariants } from "@/constants/designTokens";
 import { useWinForm } from "@/hooks/feed/useWinForm";
 import { useIsOnline } from "@/hooks/useConnection";
 import { MAX_WIN_LENGTH, type PostVisibility } from "@/types/post";
@@ -44,7 +45,7 @@ export function WinComposerScreen({ sessionId }: { sessionId: string | null }) {
         maxCharacters={MAX_WIN_LENGTH}
         multiline
         autoFocus
-        style={textVariants.quote}
+        style={styles.text}
       />
       <RecordingField recording={recording} onChange={setRecording} />
       <Controller
@@ -67,3 +68,7 @@ export function WinComposerScreen({ sessionId }: { sessionId: string | null }) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  text: { ...textVariants.quote, minHeight: controlSizes.multilineFieldMax },
+});

@@ -1,4 +1,6 @@
 import { type InfiniteData, useInfiniteQuery, useQueryClient } from "@tanstack/react-query";
+import { millisecondsInMinute } from "date-fns/constants";
+import { useFocusEffect } from "expo-router";
 import { useCallback } from "react";
 
 import type { Api } from "@/api/createApi";
@@ -10,6 +12,8 @@ import type { FeedPage, FeedPointer } from "@/types/feed";
 import type { Profile } from "@/types/profile";
 
 import { FEED_QUERY_KEY, REACTIONS_QUERY_KEY } from "./queryKeys";
+
+const STALE_TIME_MS = 5 * millisecondsInMinute;
 
 /** A list asks for more only when its rows change, so a page without a readable post must not end a load. */
 async function fetchNonEmptyPage(
@@ -25,7 +29,7 @@ async function fetchNonEmptyPage(
 }
 
 export function useFeedQuery() {
-  const { api } = useServices();
+  const { api, device } = useServices();
   const { uid } = useStores();
   const queryClient = useQueryClient();
   const authors = [useOwnProfile(), ...useBuddyProfiles()];
@@ -37,6 +41,7 @@ export function useFeedQuery() {
     initialPageParam: null,
     getNextPageParam: (page) => page.nextCursor,
     enabled: useIsBuddyListLoaded(),
+    staleTime: STALE_TIME_MS,
   });
 
   /** Loads the first page again. Without dropping the later pages, TanStack Query would refetch each of them. */
@@ -50,6 +55,19 @@ export function useFeedQuery() {
       queryClient.invalidateQueries({ queryKey: REACTIONS_QUERY_KEY, stale: true }),
     ]);
   }, [queryClient]);
+
+  // The tab stays mounted, so nothing else would drop the posts that were deleted or hidden since the last load.
+  useFocusEffect(
+    useCallback(() => {
+      function refreshIfStale(): void {
+        const cachedQuery = queryClient.getQueryCache().find({ queryKey: FEED_QUERY_KEY });
+        if (cachedQuery?.state.data && cachedQuery.isStaleByTime(STALE_TIME_MS)) void refresh();
+      }
+
+      refreshIfStale();
+      return device.appState.subscribe((isForeground) => isForeground && refreshIfStale());
+    }, [device, queryClient, refresh]),
+  );
 
   return { query, refresh };
 }

@@ -26,7 +26,7 @@ export function useWinForm(sessionId: string | null) {
   const showToast = useToast();
   // The id is fixed when the form opens, so a double tap or a retry creates one win.
   const [postId] = useState(() => getWinId(uid, device.createId()));
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit } = useForm<Omit<WinInput, "recordingId">>({
     resolver: zodResolver(winFormSchema),
     defaultValues: { text: "", visibility: "buddies" },
   });
