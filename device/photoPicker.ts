@@ -28,10 +28,12 @@ export const photoPicker: PhotoPicker = {
   },
 
   async createAvatarImage(uri) {
+    const context = ImageManipulator.manipulate(uri);
     // Rendering applies the EXIF orientation, so these are the sides as displayed.
-    const { width, height } = await ImageManipulator.manipulate(uri).renderAsync();
+    const original = await context.renderAsync();
+    const { width, height } = original;
     const side = Math.min(width, height);
-    const image = await ImageManipulator.manipulate(uri)
+    const image = await context
       .crop({
         originX: Math.floor((width - side) / 2),
         originY: Math.floor((height - side) / 2),
@@ -41,6 +43,8 @@ export const photoPicker: PhotoPicker = {
       .resize({ width: Math.min(side, AVATAR_SIDE_PX) })
       .renderAsync();
     const file = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+    // A decoded camera photo holds about 50 MB of native memory until it is released.
+    for (const resource of [original, image, context]) resource.release();
     return readFileBlob(file.uri);
   },
 };

@@ -13,7 +13,7 @@ export interface BadgeProgress extends Badge {
   earnedAt: number | null;
 }
 
-/** Every badge: the earned ones in catalog order, then the others with the nearest first. */
+/** Every badge: the earned ones first, then the others by progress. Of two equals, the smaller goal leads. */
 export function listBadgeProgress(summary: PracticeSummary, stats: UserStats): BadgeProgress[] {
   const metrics = getBadgeMetrics(summary, stats);
   const earnedBadges = listEarnedBadges(metrics, stats.badges);
@@ -22,5 +22,5 @@ export function listBadgeProgress(summary: PracticeSummary, stats: UserStats): B
     const value = metrics[badge.metric];
     const progress = isEarned ? 1 : value / badge.threshold;
     return { ...badge, value, progress, isEarned, earnedAt: stats.badges[badge.code] ?? null };
-  }).sort((first, second) => second.progress - first.progress);
+  }).sort((first, second) => second.progress - first.progress || first.threshold - second.threshold);
 }

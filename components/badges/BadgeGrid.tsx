@@ -37,7 +37,7 @@ export function BadgeGrid({ badges }: { badges: readonly BadgeProgress[] }) {
 
   return (
     <Section title="Badges" action={badges.length > COLUMN_COUNT ? expandAction : undefined}>
-      <Row isWrapping align="start" style={styles.grid}>
+      <Row isWrapping align="start">
         {(isExpanded ? badges : listPreviewBadges(badges)).map((badge) => (
           <PressableScale
             key={badge.code}
@@ -65,6 +65,11 @@ export function BadgeGrid({ badges }: { badges: readonly BadgeProgress[] }) {
 }
 
 const styles = StyleSheet.create({
-  grid: { rowGap: spacing.lg, paddingVertical: spacing.xs },
-  cell: { width: `${100 / COLUMN_COUNT}%`, alignItems: "center", gap: spacing.sm },
+  cell: {
+    width: `${100 / COLUMN_COUNT}%`,
+    alignItems: "center",
+    gap: spacing.sm,
+    paddingVertical: spacing.sm,
+    paddingHorizontal: spacing.xxs,
+  },
 });

@@ -28,49 +28,57 @@ type BarChartProps = {
 };
 
 export function BarChart({ bars, highlightedKey, onSelect }: BarChartProps) {
-  const maxSec = Math.max(1, ...bars.map((bar) => bar.durationSec));
+  const maxSec = Math.max(0, ...bars.map((bar) => bar.durationSec));
 
   return (
-    <Row hasEqualWidths>
-      {bars.map(({ key, label, name, durationSec }) => {
-        const minutes = toWholeMinutes(durationSec);
-        const height = Math.max(MIN_BAR_HEIGHT, (durationSec / maxSec) * MAX_BAR_HEIGHT);
-        const isHighlighted = key === highlightedKey;
-        const tone = isHighlighted ? "accent" : "muted";
-        const practicedFill = isHighlighted ? colors.accent : colors.accentDim;
-        return (
-          <PressableScale
-            key={key}
-            aria-label={`${name}, ${formatQuantity(minutes, "minute")}`}
-            onPress={() => onSelect(key)}
-            style={styles.column}
-          >
-            <Column gap="xs" align="center" justify="end" style={styles.plot}>
-              {minutes > 0 && (
-                <Text variant="caption" tone={tone} numberOfLines={1} adjustsFontSizeToFit>
-                  {minutes}
-                </Text>
-              )}
-              <Svg width={BAR_WIDTH} height={height}>
-                <Rect
-                  width={BAR_WIDTH}
-                  height={height}
-                  rx={Math.min(radii.bar, height / 2)}
-                  fill={minutes > 0 ? practicedFill : colors.divider}
-                />
-              </Svg>
-            </Column>
-            <Text variant="caption" tone={tone} align="center" numberOfLines={1} adjustsFontSizeToFit>
-              {label}
-            </Text>
-          </PressableScale>
-        );
-      })}
-    </Row>
+    <Column>
+      {maxSec === 0 && (
+        <Text variant="supporting" tone="faint" align="center" style={styles.hint}>
+          Practice minutes appear here.
+        </Text>
+      )}
+      <Row hasEqualWidths>
+        {bars.map(({ key, label, name, durationSec }) => {
+          const minutes = toWholeMinutes(durationSec);
+          const height = Math.max(MIN_BAR_HEIGHT, (durationSec / (maxSec || 1)) * MAX_BAR_HEIGHT);
+          const isHighlighted = key === highlightedKey;
+          const tone = isHighlighted ? "accent" : "muted";
+          const practicedFill = isHighlighted ? colors.accent : colors.accentDim;
+          return (
+            <PressableScale
+              key={key}
+              aria-label={`${name}, ${formatQuantity(minutes, "minute")}`}
+              onPress={() => onSelect(key)}
+              style={styles.column}
+            >
+              <Column gap="xs" align="center" justify="end" style={styles.plot}>
+                {minutes > 0 && (
+                  <Text variant="caption" tone={tone} numberOfLines={1} adjustsFontSizeToFit>
+                    {minutes}
+                  </Text>
+                )}
+                <Svg width={BAR_WIDTH} height={height}>
+                  <Rect
+                    width={BAR_WIDTH}
+                    height={height}
+                    rx={Math.min(radii.bar, height / 2)}
+                    fill={minutes > 0 ? practicedFill : colors.divider}
+                  />
+                </Svg>
+              </Column>
+              <Text variant="caption" tone={tone} align="center" numberOfLines={1} adjustsFontSizeToFit>
+                {label}
+              </Text>
+            </PressableScale>
+          );
+        })}
+      </Row>
+    </Column>
   );
 }
 
 const styles = StyleSheet.create({
+  hint: { position: "absolute", top: spacing.xxl, left: 0, right: 0 },
   column: { gap: spacing.xs },
   plot: { height: MAX_BAR_HEIGHT + spacing.xs + textVariants.caption.lineHeight * MAX_FONT_SCALE },
 });

@@ -1,9 +1,11 @@
+import { StyleSheet } from "react-native";
+
 import { MOODS } from "@/components/sessions/MoodPicker";
 import { Card } from "@/components/ui/Card";
 import { Column } from "@/components/ui/Column";
-import { Icon } from "@/components/ui/Icon";
 import { Row } from "@/components/ui/Row";
 import { Text } from "@/components/ui/Text";
+import { borderWidths, colors, spacing } from "@/constants/designTokens";
 import { toLocalTime } from "@/domain/calendar";
 import { usePiece, useSettings } from "@/hooks/usePracticeLog";
 import type { Session } from "@/types/session";
@@ -25,30 +27,34 @@ export function SessionCard({ session, showsPiece, onPress }: SessionCardProps) 
   // A manual log has no real start time.
   const start =
     session.source === "timer" ? formatTime(toLocalTime(new Date(session.startedAt), timeZone)) : "Quick log";
+  const details = joinDetails(showsPiece && start, mood && `Felt ${mood.label.toLowerCase()}`, session.goal);
 
   return (
     <Card accessibilityHint="Edits this session" gap="sm" paddingVertical="md" onPress={onPress}>
-      <Row gap="md">
-        <Column isFlexible>
-          {showsPiece && (
-            <Text variant="pieceName" numberOfLines={2}>
-              {piece?.title ?? "Practice"}
-            </Text>
-          )}
-          <Text variant="supporting" tone="muted" numberOfLines={2}>
-            {joinDetails(start, session.goal)}
+      <Column gap="xxs">
+        <Row gap="md" align="baseline">
+          <Text variant={showsPiece ? "pieceName" : "bodyStrong"} numberOfLines={2} isFlexible>
+            {showsPiece ? (piece?.title ?? "Practice") : start}
           </Text>
-        </Column>
-        {mood && <Icon icon={mood.icon} tone="muted" label={`Felt ${mood.label.toLowerCase()}`} />}
-        <Text variant="bodyStrong" tone="accent">
-          {formatDuration(session.durationSec)}
-        </Text>
-      </Row>
+          <Text variant="bodyStrong" tone="accent">
+            {formatDuration(session.durationSec)}
+          </Text>
+        </Row>
+        {details !== "" && (
+          <Text variant="supporting" tone="muted" numberOfLines={2}>
+            {details}
+          </Text>
+        )}
+      </Column>
       {session.note !== null && (
-        <Text variant="supporting" numberOfLines={showsPiece ? 3 : undefined}>
+        <Text variant="supporting" numberOfLines={showsPiece ? 3 : undefined} style={styles.note}>
           {session.note}
         </Text>
       )}
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  note: { paddingLeft: spacing.md, borderLeftWidth: borderWidths.thick, borderLeftColor: colors.accentDim },
+});

@@ -1,3 +1,5 @@
+import type { ReactNode } from "react";
+
 import { MonthChart } from "@/components/charts/MonthChart";
 import { WeekChart } from "@/components/charts/WeekChart";
 import { Row } from "@/components/ui/Row";
@@ -18,10 +20,17 @@ type PracticeOverviewProps = {
   firstDate: LocalDate | null;
   /** A goal is private, so only the own profile passes it. */
   dailyGoalMin?: number | null;
+  /** Shown between the tiles and the charts. */
+  children?: ReactNode;
 };
 
 /** The stat tiles and charts of a profile. */
-export function PracticeOverview({ summary, dailyGoalMin = null, ...chartProps }: PracticeOverviewProps) {
+export function PracticeOverview({
+  summary,
+  dailyGoalMin = null,
+  children,
+  ...chartProps
+}: PracticeOverviewProps) {
   const { today, getDaySec } = chartProps;
   const weekDates = listWeekDates(today, useServices().device.locale.getFirstWeekday());
 
@@ -39,6 +48,7 @@ export function PracticeOverview({ summary, dailyGoalMin = null, ...chartProps }
         />
         <StatTile value={formatCount(toWholeMinutes(summary.totalDurationSec))} label="total minutes" />
       </Row>
+      {children}
       <WeekChart {...chartProps} weekStart={weekDates[0] ?? today} />
       <MonthChart {...chartProps} dailyGoalMin={dailyGoalMin} />
     </>

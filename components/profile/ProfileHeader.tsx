@@ -4,8 +4,12 @@ import { MusicianAvatar } from "@/components/musician/MusicianAvatar";
 import { Column } from "@/components/ui/Column";
 import { Row } from "@/components/ui/Row";
 import { Text } from "@/components/ui/Text";
+import { countCharacters } from "@/domain/text";
 import type { Profile } from "@/types/profile";
 import { formatInstruments, joinDetails, LEVEL_LABELS } from "@/utils/labels";
+
+/** A longer name takes smaller type, so that its words fit beside the avatar on a narrow phone. */
+const MAX_LARGE_NAME_LENGTH = 16;
 
 type ProfileHeaderProps = {
   profile: Profile;
@@ -14,11 +18,13 @@ type ProfileHeaderProps = {
 };
 
 export function ProfileHeader({ profile, avatar }: ProfileHeaderProps) {
+  const isLongName = countCharacters(profile.displayName) > MAX_LARGE_NAME_LENGTH;
+
   return (
     <Row gap="lg">
       {avatar ?? <MusicianAvatar profile={profile} size="xl" />}
       <Column gap="xxs" isFlexible>
-        <Text role="heading" variant="subtitle">
+        <Text role="heading" variant={isLongName ? "cardTitle" : "subtitle"}>
           {profile.displayName}
         </Text>
         <Text variant="supporting" tone="muted">

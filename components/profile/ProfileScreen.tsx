@@ -39,13 +39,14 @@ export function ProfileScreen() {
     >
       <ConnectionBanner />
       <ProfileHeader profile={profile} avatar={<AvatarEditor size="xl" />} />
-      <Row gap="sm" hasEqualWidths>
-        <ActionTile icon={History} label="History" onPress={() => router.push("/history")} />
-        <ActionTile icon={Library} label="Pieces" onPress={() => router.push("/pieces")} />
-        <ActionTile icon={Mic} label="Journal" onPress={() => router.push("/journal")} />
-        <ActionTile icon={Users} label="Buddies" onPress={() => router.push("/buddies")} />
-      </Row>
-      <PracticeOverview {...overview} />
+      <PracticeOverview {...overview}>
+        <Row gap="sm" hasEqualWidths>
+          <ActionTile icon={History} label="History" onPress={() => router.push("/history")} />
+          <ActionTile icon={Library} label="Pieces" onPress={() => router.push("/pieces")} />
+          <ActionTile icon={Mic} label="Journal" onPress={() => router.push("/journal")} />
+          <ActionTile icon={Users} label="Buddies" onPress={() => router.push("/buddies")} />
+        </Row>
+      </PracticeOverview>
       <BadgeGrid badges={badges} />
     </Screen>
   );
