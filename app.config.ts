@@ -27,6 +27,7 @@ const config: ExpoConfig = {
   },
   android: {
     package: APPLICATION_ID,
+    googleServicesFile: process.env.GOOGLE_SERVICES_FILE || undefined,
     adaptiveIcon: { foregroundImage: "./assets/adaptive-icon.png", backgroundColor: BACKGROUND_COLOR },
     // Expo's template requests these. The app keeps its files in its own directory and draws no overlay.
     blockedPermissions: [
