@@ -58,7 +58,7 @@ export type UploadStatus =
   | "queued"
   | "waitingForWifi"
   | "retrying"
-  /** The file is neither on the server nor on this phone. */
+  /** The file is neither on the server nor on this phone, so another device holds it. */
   | "unavailable";
 
 export function getRecordingFilePath(uid: string, fileId: string): string {

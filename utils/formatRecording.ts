@@ -12,7 +12,7 @@ export const UPLOAD_STATUS_LABELS: Record<UploadStatus, string> = {
   queued: "Waiting to upload",
   waitingForWifi: "Waiting for Wi-Fi",
   retrying: "Upload will retry",
-  unavailable: "Not on this phone yet",
+  unavailable: "Still on another device",
 };
 
 /** "4:12" */

@@ -1,3 +1,4 @@
+import { StyleSheet } from "react-native";
 import { useStore } from "zustand";
 
 import { Column } from "@/components/ui/Column";
@@ -31,7 +32,7 @@ export function AudioCapture({ controls }: { controls: RecorderControls }) {
 
   return (
     <>
-      <Column gap="sm" justify="center" style={{ flexGrow: 1 }}>
+      <Column gap="sm" justify="center" style={styles.stage}>
         <RecorderClock controls={controls} variant="timer" />
         <LevelMeter controls={controls} />
       </Column>
@@ -39,3 +40,7 @@ export function AudioCapture({ controls }: { controls: RecorderControls }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  stage: { flexGrow: 1 },
+});

@@ -1,6 +1,7 @@
 import CircleAlert from "lucide-react-native/icons/circle-alert";
 import Music from "lucide-react-native/icons/music";
 import { useState } from "react";
+import { StyleSheet, View } from "react-native";
 
 import { PiecePickerSheet } from "@/components/pieces/PiecePickerSheet";
 import { Banner } from "@/components/ui/Banner";
@@ -33,6 +34,10 @@ export function RecorderScreen(props: RecordingLinks & { kind: RecordingKind }) 
   const controls = useRecorder(kind, { pieceId: piece?.id ?? null, sessionId: props.sessionId });
   const { isRecording, savedRecording, endReason, error, retrySave } = controls;
 
+  function changeKind(nextKind: RecordingKind): void {
+    if (!isRecording) setKind(nextKind);
+  }
+
   if (savedRecording && endReason) {
     return (
       <SavedTakeScreen
@@ -45,9 +50,9 @@ export function RecorderScreen(props: RecordingLinks & { kind: RecordingKind }) 
 
   return (
     <Screen header={<StackHeader title="New recording" />}>
-      {!isRecording && (
-        <SegmentedControl label="Kind" options={KIND_OPTIONS} value={kind} onChange={setKind} />
-      )}
+      <View aria-hidden={isRecording} style={isRecording && styles.hidden}>
+        <SegmentedControl label="Kind" options={KIND_OPTIONS} value={kind} onChange={changeKind} />
+      </View>
       {error && (
         <Banner
           variant="danger"
@@ -78,3 +83,8 @@ export function RecorderScreen(props: RecordingLinks & { kind: RecordingKind }) 
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  // It keeps its space, so that the viewfinder does not jump when a recording starts.
+  hidden: { opacity: 0 },
+});

@@ -1,6 +1,7 @@
 import Check from "lucide-react-native/icons/check";
 import Info from "lucide-react-native/icons/info";
 import { useState } from "react";
+import { StyleSheet } from "react-native";
 
 import { navigateBack } from "@/components/ui/BackButton";
 import { Banner } from "@/components/ui/Banner";
@@ -11,6 +12,7 @@ import { Row } from "@/components/ui/Row";
 import { Screen } from "@/components/ui/Screen";
 import { StackHeader } from "@/components/ui/StackHeader";
 import { Text } from "@/components/ui/Text";
+import { spacing } from "@/constants/designTokens";
 import { usePiece } from "@/hooks/usePracticeLog";
 import type { Take } from "@/stores/recordings/captureTake";
 import type { Recording } from "@/types/recording";
@@ -41,20 +43,28 @@ export function SavedTakeScreen({ recording, endReason, onRecordAgain }: SavedTa
         </Row>
       }
     >
-      <Column gap="sm" align="center" paddingVertical="xl">
-        <IconDisc icon={Check} size="xl" />
-        <Text role="heading" variant="subtitle" align="center">
-          Saved to your journal
-        </Text>
-        {piece && (
-          <Text tone="muted" align="center">
-            {piece.title}
-          </Text>
-        )}
+      <Column gap="lg" justify="center" style={styles.content}>
+        <Column gap="lg" align="center">
+          <IconDisc icon={Check} size="xl" />
+          <Column gap="xs">
+            <Text role="heading" variant="subtitle" align="center">
+              Saved to your journal
+            </Text>
+            {piece && (
+              <Text tone="muted" align="center">
+                {piece.title}
+              </Text>
+            )}
+          </Column>
+        </Column>
+        {notice && <Banner icon={Info} variant="accent" message={notice} />}
+        <RecordingCard isExpanded recording={recording} onOpenMenu={() => setIsMenuOpen(true)} />
       </Column>
-      {notice && <Banner icon={Info} variant="accent" message={notice} />}
-      <RecordingCard isExpanded recording={recording} onOpenMenu={() => setIsMenuOpen(true)} />
       <RecordingMenu recording={recording} isOpen={isMenuOpen} onClose={() => setIsMenuOpen(false)} />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, paddingBottom: spacing.huge },
+});

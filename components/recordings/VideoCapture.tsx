@@ -8,6 +8,7 @@ import { IconButton } from "@/components/ui/IconButton";
 import { borderWidths, colors, radii, spacing } from "@/constants/designTokens";
 import { useServices } from "@/context/ServicesContext";
 import type { Recorder } from "@/device/recording/recorder";
+import { useCameraSession } from "@/hooks/recordings/useCameraSession";
 import type { RecorderControls } from "@/hooks/recordings/useRecorder";
 
 import { RecordControl } from "./RecordControl";
@@ -17,6 +18,7 @@ const VIEWFINDER_MIN_HEIGHT = 200;
 
 export function VideoCapture({ controls }: { controls: RecorderControls }) {
   const { Preview } = useServices().device.recording.camera;
+  const isSessionReady = useCameraSession();
   const [facing, setFacing] = useState<"front" | "back">("front");
   const [recorder, setRecorder] = useState<Recorder | null>(null);
   const [hasFailed, setHasFailed] = useState(false);
@@ -41,7 +43,7 @@ export function VideoCapture({ controls }: { controls: RecorderControls }) {
   return (
     <>
       <View style={styles.viewfinder}>
-        <Preview facing={facing} onReady={setRecorder} onError={handleError} />
+        {isSessionReady && <Preview facing={facing} onReady={setRecorder} onError={handleError} />}
         {controls.isRecording ? (
           <View style={styles.clock}>
             <RecorderClock controls={controls} variant="stat" />

@@ -17,6 +17,7 @@ export const browserRecordingFiles: RecordingFiles = {
   },
 
   readBlob: async (uri) => (await fetch(uri)).blob(),
+  releaseBlob: () => undefined,
   discardCapturedFile: async (capturedUri) => URL.revokeObjectURL(capturedUri),
   deleteFile: async (uid, fileName) => void (await (await openCache(uid)).delete(`/${fileName}`)),
   deleteUserFiles: async (uid) => void (await caches.delete(`recordings/${uid}`)),

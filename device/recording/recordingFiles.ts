@@ -11,6 +11,8 @@ export interface RecordingFiles {
   /** Null for a file that does not exist. */
   findUri(uid: string, fileName: string): Promise<string | null>;
   readBlob(uri: string): Promise<Blob>;
+  /** Frees the memory of a Blob from `readBlob`, which is unusable afterwards. */
+  releaseBlob(blob: Blob): void;
   deleteFile(uid: string, fileName: string): Promise<void>;
   deleteUserFiles(uid: string): Promise<void>;
 }
@@ -36,6 +38,11 @@ export const recordingFiles: RecordingFiles = {
   async findUri(uid, fileName) {
     const file = new File(getDirectory(uid), fileName);
     return file.exists ? file.uri : null;
+  },
+
+  // React Native's Blob has this method. The garbage collector cannot see the native memory, so it would run late.
+  releaseBlob(blob) {
+    if ("close" in blob && typeof blob.close === "function") blob.close();
   },
 
   readBlob: readFileBlob,

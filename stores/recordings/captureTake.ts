@@ -36,7 +36,8 @@ async function recordFile(services: Services, options: CaptureOptions): Promise<
   const controller = new AbortController();
   signal.addEventListener("abort", () => controller.abort());
 
-  const releaseSession = await device.audio.claimSession(`${kind}Recording`);
+  // The camera's preview holds the claim for a video, and setting the mode again could interrupt it.
+  const releaseSession = kind === "audio" ? await device.audio.claimSession("audioRecording") : null;
   const releaseKeepAwake = device.keepAwake.acquire("recording");
   const unsubscribe = device.appState.subscribe((isForeground) => {
     if (!isForeground) controller.abort();
@@ -51,7 +52,7 @@ async function recordFile(services: Services, options: CaptureOptions): Promise<
     unsubscribe();
     releaseKeepAwake();
     // A failure to restore the audio mode must not lose the take.
-    await releaseSession().catch((error: unknown) =>
+    await releaseSession?.().catch((error: unknown) =>
       console.warn("releasing the audio session failed", error),
     );
   }

@@ -40,7 +40,11 @@ export async function syncFile(context: UploadContext, file: LocalFile, options:
   const uri = await device.recording.files.findUri(uid, file.fileName);
   if (uri === null) return localFiles.removeFile(file);
   const content = await device.recording.files.readBlob(uri);
-  await api.recordings.uploadFile(uid, file.id, { ...options, content, contentType: file.contentType });
+  try {
+    await api.recordings.uploadFile(uid, file.id, { ...options, content, contentType: file.contentType });
+  } finally {
+    device.recording.files.releaseBlob(content);
+  }
 
   const recording = await findRecording(context, file.id);
   if (recording === null || localFiles.findFile(file.id)?.status === "deleted") {

@@ -49,6 +49,15 @@ test("a call at 40 s leaves a playable take and a notice, and the timer continue
   expect(stores.timer.getState().run).toMatchObject({ paused: false });
 });
 
+test("the camera's preview claims the audio session until the user switches to audio", async () => {
+  const { driver } = await renderRecorder("video");
+  expect(driver.mode).toBe("recording");
+
+  await pressControl("Audio", "radio");
+
+  expect(driver.mode).toBe("playback");
+});
+
 test("the last 30 seconds count down", async () => {
   const { recording } = await renderRecorder("video");
 

@@ -62,6 +62,15 @@ test("a failed upload keeps the local file", async () => {
   expect(recording.files.paths.size).toBe(1);
 });
 
+test("a failed upload frees the memory of its Blob", async () => {
+  const { recording, uploads, recordAndSave } = await createTestJournal();
+  await recordAndSave();
+
+  await failUpload(uploads[0]);
+
+  expect(recording.files.releaseBlob).toHaveBeenCalledWith(uploads[0].content);
+});
+
 test("the delay before a retry doubles", async () => {
   const { uploads, recordAndSave } = await createTestJournal();
   await recordAndSave();

@@ -45,6 +45,7 @@ class FakeFiles {
   findUri = async (uid: string, fileName: string) =>
     this.paths.has(`${uid}/${fileName}`) ? `${this.documentUri}/${uid}/${fileName}` : null;
   readBlob = async (uri: string) => ({ uri });
+  releaseBlob = jest.fn();
   deleteFile = async (uid: string, fileName: string) => void this.paths.delete(`${uid}/${fileName}`);
 }
 
