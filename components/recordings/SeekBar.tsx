@@ -25,7 +25,7 @@ export function SeekBar({ player }: { player: Player }) {
 
   const clampPosition = (targetSec: number) => Math.min(Math.max(targetSec, 0), durationSec);
   const toPositionSec = (x: number) => clampPosition((x / width) * durationSec);
-  const seekTo = (targetSec: number) => (player.isActive ? player.seek(targetSec) : player.play());
+  const seekTo = (targetSec: number) => (player.isActive ? player.seek(targetSec) : player.startPlayback());
 
   const tapGesture = Gesture.Tap()
     .runOnJS(true)

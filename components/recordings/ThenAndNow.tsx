@@ -17,7 +17,7 @@ export function ThenAndNow({ comparison }: { comparison: PieceComparison }) {
   const piece = usePiece(comparison.pieceId);
   const firstRecording = useFirstRecording(comparison);
   const latestPlayer = useRecordingPlayer(comparison.latest);
-  const firstPlayer = useRecordingPlayer(firstRecording, latestPlayer.play);
+  const firstPlayer = useRecordingPlayer(firstRecording, latestPlayer.startPlayback);
   const currentPlayer = latestPlayer.isPlaying ? latestPlayer : firstPlayer;
 
   return (

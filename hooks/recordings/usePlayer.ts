@@ -25,7 +25,7 @@ export function usePlayer(source: PlayerSource, onEnd?: () => void) {
 
   useFocusEffect(useCallback(() => () => playback.stop(key), [playback, key]));
 
-  const play = () => playback.play({ key, kind: source.kind, resolveUrl: source.resolveUrl, onEnd });
+  const startPlayback = () => playback.play({ key, kind: source.kind, resolveUrl: source.resolveUrl, onEnd });
 
   return {
     key,
@@ -37,8 +37,8 @@ export function usePlayer(source: PlayerSource, onEnd?: () => void) {
     isActive: isPlaying || status === "paused",
     videoView: useStore(playback, (state) => selectState(state).videoView),
     error: useStore(playback, (state) => selectState(state).error),
-    play,
-    togglePlayback: isPlaying ? playback.pause : play,
+    startPlayback,
+    togglePlayback: isPlaying ? playback.pause : startPlayback,
     seek: playback.seek,
     cycleRate: () => playback.setRate(PLAYBACK_RATES[PLAYBACK_RATES.indexOf(rate) + 1] ?? 1),
   };

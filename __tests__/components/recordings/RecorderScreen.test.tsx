@@ -18,14 +18,14 @@ function renderRecorder(kind: RecordingKind, configureFakes = (_fakes) => undefi
   return renderWithRecordingFakes(<RecorderScreen kind={kind} pieceId={PIECE.id} sessionId="run" />, fakes);
 }
 
-async function recordFor({ audioRecorder }, durationSec: number): Promise<void> {
+async function recordSeconds({ audioRecorder }, durationSec: number): Promise<void> {
   await pressControl("Start recording");
   await runAndSettle(() => audioRecorder.advance(durationSec));
 }
 
 test.each(["audio", "video"] as const)("stopping saves %s with its piece and session", async (kind) => {
   const { recording, stores } = await renderRecorder(kind);
-  await recordFor(recording, 8);
+  await recordSeconds(recording, 8);
 
   await pressControl("Stop recording");
 
@@ -38,7 +38,7 @@ test.each(["audio", "video"] as const)("stopping saves %s with its piece and ses
 test("a call at 40 s leaves a playable take and a notice, and the timer continues", async () => {
   const { recording, stores } = await renderRecorder("audio");
   await runAndSettle(() => stores.timer.start());
-  await recordFor(recording, 40);
+  await recordSeconds(recording, 40);
 
   await runAndSettle(recording.audioRecorder.end);
   await pressControl("Play Take 1");
@@ -61,7 +61,7 @@ test("the camera's preview claims the audio session until the user switches to a
 test("the last 30 seconds count down", async () => {
   const { recording } = await renderRecorder("video");
 
-  await recordFor(recording, 288);
+  await recordSeconds(recording, 288);
 
   expect(screen.getByText("12 seconds left")).toBeOnTheScreen();
 });
@@ -81,7 +81,7 @@ test("a full disk is explained before anything is recorded", async () => {
 test("a take that could not be saved can be saved again", async () => {
   const { recording } = await renderRecorder("audio");
   recording.files.importFile.mockRejectedValueOnce(new Error("move failed"));
-  await recordFor(recording, 8);
+  await recordSeconds(recording, 8);
   await pressControl("Stop recording");
 
   await pressControl("Save again");
