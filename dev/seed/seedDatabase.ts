@@ -4,6 +4,7 @@ import { seedBuddies } from "./seedBuddies";
 import { type SeededDemoMusicians, seedDemoMusicians } from "./seedDemoMusicians";
 import { seedFeed } from "./seedFeed";
 import { seedPracticeHistory } from "./seedPracticeHistory";
+import { seedThreads } from "./seedThreads";
 import { type SeededUser, seedUser } from "./seedUser";
 import { TEST_LOGINS, type TestLogin } from "./testLogins";
 
@@ -13,7 +14,7 @@ export type SeededUsers = Record<keyof typeof TEST_LOGINS, SeededUser> & SeededD
 export type SeedStep = (dependencies: FunctionDependencies, users: SeededUsers) => Promise<void>;
 
 /** Run in this order, after the test logins, the demo musicians and their practice history exist. */
-const SEED_STEPS: SeedStep[] = [seedBuddies, seedFeed];
+const SEED_STEPS: SeedStep[] = [seedBuddies, seedFeed, seedThreads];
 
 async function seedTestLogin(dependencies: FunctionDependencies, login: TestLogin): Promise<SeededUser> {
   // In this computer's zone, Home does not offer to switch zones.
