@@ -126,7 +126,7 @@ test("another musician's profile and blocks", async ({ createMusician }) => {
   await pressButton(page, "Block");
   await captureWithText(page, "Block Maximiliane?", "musician-block");
   await pressButton(page, "Block");
-  await captureWithText(page, "Not available", "musician-unavailable");
+  await captureWithText(page, "This profile isn’t available.", "musician-unavailable");
 
   await page.goto("/settings/blocked");
   await captureWithText(page, "Unblock", "blocked");

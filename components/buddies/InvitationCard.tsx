@@ -9,8 +9,7 @@ type Response = { mutate: () => void; isPending: boolean };
 
 type InvitationCardProps = {
   sender: Profile;
-  /** Replaces the sender's instruments and level. */
-  message?: string;
+  message: string;
   /** Completes the buttons' labels for screen readers, as in "Accept Priya Nair". */
   subject: string;
   accept: Response;

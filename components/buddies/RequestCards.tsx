@@ -8,7 +8,15 @@ import { InvitationCard } from "./InvitationCard";
 
 export function IncomingRequestCard({ profile }: { profile: Profile }) {
   const { accept, decline } = useBuddyActions(profile);
-  return <InvitationCard sender={profile} subject={profile.displayName} accept={accept} decline={decline} />;
+  return (
+    <InvitationCard
+      sender={profile}
+      message="Would like to be buddies"
+      subject={profile.displayName}
+      accept={accept}
+      decline={decline}
+    />
+  );
 }
 
 export function SentRequestCard({ profile }: { profile: Profile }) {

@@ -1,7 +1,8 @@
+import type { FlashListRef } from "@shopify/flash-list";
 import SearchX from "lucide-react-native/icons/search-x";
 import Users from "lucide-react-native/icons/users";
 import WifiOff from "lucide-react-native/icons/wifi-off";
-import { useState } from "react";
+import { useRef, useState } from "react";
 
 import { ConnectionBanner } from "@/components/sync/ConnectionBanner";
 import { EmptyState } from "@/components/ui/EmptyState";
@@ -12,7 +13,7 @@ import { StackHeader } from "@/components/ui/StackHeader";
 import { controlSizes } from "@/constants/designTokens";
 import { useMusicianSearch } from "@/hooks/discover/useMusicianSearch";
 import { useIsOnline } from "@/hooks/useConnection";
-import { EMPTY_SEARCH_FILTERS } from "@/types/discover";
+import { EMPTY_SEARCH_FILTERS, type ListedMusician, type SearchFilters } from "@/types/discover";
 import { getUserMessage } from "@/utils/userMessages";
 
 import { MusicianCard } from "./MusicianCard";
@@ -22,9 +23,15 @@ export function DiscoverScreen() {
   const [filters, setFilters] = useState(EMPTY_SEARCH_FILTERS);
   const [isRefreshing, setIsRefreshing] = useState(false);
   const { query, text, musicians, isLoading } = useMusicianSearch(filters);
+  const listRef = useRef<FlashListRef<ListedMusician>>(null);
   const isOnline = useIsOnline();
   // Offline, the results of the previous filters would stay for good and look like matches.
   const shownMusicians = query.isPlaceholderData && !isOnline ? [] : musicians;
+
+  function changeFilters(nextFilters: SearchFilters) {
+    setFilters(nextFilters);
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }
 
   async function refreshResults() {
     setIsRefreshing(true);
@@ -51,13 +58,13 @@ export function DiscoverScreen() {
 
   return (
     <Screen header={<StackHeader title="Discover" />} isScrollable={false}>
-      <SearchFilterBar filters={filters} onChange={setFilters} />
+      <SearchFilterBar filters={filters} onChange={changeFilters} />
       {shownMusicians.length > 0 && (
         <ConnectionBanner message="You’re offline. Searching needs a connection." />
       )}
       <List
-        // New filters start at the top of the list.
-        key={`${text}/${filters.instrument}/${filters.level}`}
+        ref={listRef}
+        maintainVisibleContentPosition={{ disabled: true }}
         items={shownMusicians}
         getKey={({ profile }) => profile.id}
         renderItem={(musician) => <MusicianCard musician={musician} searchText={text} />}

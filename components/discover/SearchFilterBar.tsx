@@ -8,8 +8,6 @@ import { LEVEL_LABELS } from "@/utils/labels";
 
 import { FilterChip } from "./FilterChip";
 
-const ALPHABETICAL_INSTRUMENT_IDS = [...INSTRUMENT_IDS].sort();
-
 type SearchFilterBarProps = { filters: SearchFilters; onChange: (filters: SearchFilters) => void };
 
 export function SearchFilterBar({ filters, onChange }: SearchFilterBarProps) {
@@ -27,7 +25,7 @@ export function SearchFilterBar({ filters, onChange }: SearchFilterBarProps) {
         <FilterChip
           title="Instrument"
           anyLabel="Any instrument"
-          options={[...new Set([...ownInstruments, ...ALPHABETICAL_INSTRUMENT_IDS])]}
+          options={[...new Set([...ownInstruments, ...INSTRUMENT_IDS])]}
           getLabel={(instrument) => INSTRUMENTS[instrument].name}
           value={filters.instrument}
           onChange={(instrument) => onChange({ ...filters, instrument })}

@@ -1,3 +1,4 @@
+import { router } from "expo-router";
 import UserX from "lucide-react-native/icons/user-x";
 import WifiOff from "lucide-react-native/icons/wifi-off";
 
@@ -44,7 +45,13 @@ export function MusicianScreen({ uid }: { uid: string }) {
   function renderContent() {
     if (profile) return <MusicianDetails profile={profile} />;
     if (profile === null) {
-      return <EmptyState icon={UserX} title="Not available" message="This profile isn’t available." />;
+      return (
+        <EmptyState
+          icon={UserX}
+          message="This profile isn’t available."
+          action={{ label: "Discover musicians", onPress: () => router.dismissTo("/discover") }}
+        />
+      );
     }
     if (query.isPaused) {
       return <EmptyState icon={WifiOff} title="You’re offline" message="This profile needs a connection." />;

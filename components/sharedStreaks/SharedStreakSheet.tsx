@@ -19,7 +19,7 @@ function getSheetText({ status, current }: SharedStreak, partnerName: string) {
     return { heading: "Invitation sent", body: `It begins when ${partnerName} accepts. ${COUNTING_RULE}` };
   }
   if (status === "broken") {
-    const body = "Rest is part of practice. Pick it up whenever you like.";
+    const body = "Rest is part of practice, too.";
     return { heading: current > 0 ? `You reached ${days} together` : "A fresh start", body };
   }
   return { heading: current > 0 ? `${days} together` : "Just getting started", body: COUNTING_RULE };
@@ -34,7 +34,7 @@ export function SharedStreakSheet({ streak, partner, isOpen, onClose }: SharedSt
 
   return (
     <Sheet title={`You and ${partnerName}`} isOpen={isOpen} onClose={onClose}>
-      <Column gap="sm" align="center" paddingVertical="md">
+      <Column gap="md" align="center" paddingVertical="md">
         <IconDisc icon={Flame} size="xl" isIconFilled={streak.status === "active"} />
         <Text role="heading" variant="subtitle" align="center">
           {heading}

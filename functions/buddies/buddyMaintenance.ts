@@ -28,9 +28,13 @@ export function expireBuddyRequests(dependencies: FunctionDependencies, now: Dat
 /** Copies the stored profile of `uid` into every buddy list that has an entry for that user. */
 export function copyProfileToBuddyLists(dependencies: FunctionDependencies, uid: string): Promise<void> {
   const { firestore } = dependencies;
-  return forEachDocument(queryBuddies(dependencies, uid), async (snapshot) => {
-    const { requesterId, addresseeId, status } = parseDocument(snapshot, buddySchema);
-    if (status === "removed") return;
+  const listedBuddies = queryBuddies(dependencies, uid).where("status", "in", [
+    "pending",
+    "accepted",
+    "declined",
+  ]);
+  return forEachDocument(listedBuddies, async (snapshot) => {
+    const { requesterId, addresseeId } = parseDocument(snapshot, buddySchema);
     const ownerId = requesterId === uid ? addresseeId : requesterId;
     await firestore.runTransaction(async (transaction) => {
       const [profileSnapshot, { entries }] = await Promise.all([

@@ -39,9 +39,11 @@ export function useMusicianSearch({ text: typedText, instrument, level }: Search
     if (isScanUnfinished) void fetchNextPage({ cancelRefetch: false });
   }, [isScanUnfinished, data, fetchNextPage]);
 
-  const musicians = (data?.pages ?? [])
-    .flatMap((page) => page.musicians)
-    .filter(({ profile }) => !hiddenUserIds.includes(profile.id));
+  // A musician whose position changed between two requests can be on both pages.
+  const musiciansById = new Map(
+    data?.pages.flatMap((page) => page.musicians).map((musician) => [musician.profile.id, musician]),
+  );
+  const musicians = [...musiciansById.values()].filter(({ profile }) => !hiddenUserIds.includes(profile.id));
 
   return {
     query,
