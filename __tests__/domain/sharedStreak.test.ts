@@ -21,7 +21,7 @@ function createMember(uid: string, days: number[], fields: Partial<StreakMember>
   return { uid, timeZone: "UTC", reminderTime: null, secondsByDate, ...fields };
 }
 
-function resolveAt(instant: string, anaDays: number[], benDays: number[], storedStreak = streak) {
+function resolveStreakAt(instant: string, anaDays: number[], benDays: number[], storedStreak = streak) {
   const members = [createMember("ana", anaDays), createMember("ben", benDays)];
   return resolveSharedStreak(storedStreak, members, new Date(instant));
 }
@@ -54,17 +54,17 @@ describe("resolveSharedStreak", () => {
   });
 
   test("reports who has practiced on the open date", () => {
-    const { practicedDates } = resolveAt("2027-02-08T12:00Z", [6, 7, 8], [6, 7]);
+    const { practicedDates } = resolveStreakAt("2027-02-08T12:00Z", [6, 7, 8], [6, 7]);
 
     expect(practicedDates).toEqual({ ana: ["2027-02-08"], ben: [] });
   });
 
   test("the acceptance date cannot break the streak", () => {
-    expect(resolveAt("2027-02-08T00:00Z", [7], [6, 7])).toMatchObject({ status: "active", current: 1 });
+    expect(resolveStreakAt("2027-02-08T00:00Z", [7], [6, 7])).toMatchObject({ status: "active", current: 1 });
   });
 
   test("a date that one user missed breaks the streak, which keeps its count", () => {
-    expect(resolveAt("2027-02-10T00:00Z", [6, 7, 8, 9], [6, 7, 9])).toMatchObject({
+    expect(resolveStreakAt("2027-02-10T00:00Z", [6, 7, 8, 9], [6, 7, 9])).toMatchObject({
       status: "broken",
       current: 2,
       lastBothDate: "2027-02-07",
@@ -72,16 +72,16 @@ describe("resolveSharedStreak", () => {
   });
 
   test("a late session restores a broken streak", () => {
-    const brokenStreak = resolveAt("2027-02-09T00:00Z", [6, 7, 8], [6, 7]);
+    const brokenStreak = resolveStreakAt("2027-02-09T00:00Z", [6, 7, 8], [6, 7]);
 
-    expect(resolveAt("2027-02-09T06:00Z", [6, 7, 8], [6, 7, 8], brokenStreak)).toMatchObject({
+    expect(resolveStreakAt("2027-02-09T06:00Z", [6, 7, 8], [6, 7, 8], brokenStreak)).toMatchObject({
       status: "active",
       current: 3,
     });
   });
 
   test("a resolved date stays counted after a move to an earlier zone", () => {
-    const resolvedStreak = resolveAt("2027-02-10T01:00Z", [6, 7, 8, 9], [6, 7, 8, 9]);
+    const resolvedStreak = resolveStreakAt("2027-02-10T01:00Z", [6, 7, 8, 9], [6, 7, 8, 9]);
 
     expect(resolveSharedStreak(resolvedStreak, distantMembers, new Date("2027-02-10T02:00Z")).current).toBe(
       4,
