@@ -10,7 +10,7 @@ import {
 } from "@/types/buddy";
 
 /** The user who acts, the user on the other side, and the instant of the action. */
-export interface PairAction {
+interface PairAction {
   actorId: string;
   otherId: string;
   now: Date;

@@ -14,7 +14,7 @@ export interface StreakMember {
   secondsByDate: SecondsByDate;
 }
 
-export type AcceptedSharedStreak = SharedStreak & { status: "active" | "broken"; startDate: LocalDate };
+type AcceptedSharedStreak = SharedStreak & { status: "active" | "broken"; startDate: LocalDate };
 
 export function isAcceptedStreak(streak: SharedStreak | null): streak is AcceptedSharedStreak {
   return (streak?.status === "active" || streak?.status === "broken") && streak.startDate !== null;

@@ -1,8 +1,6 @@
-import Check from "lucide-react-native/icons/check";
 import Hourglass from "lucide-react-native/icons/hourglass";
 import UserCheck from "lucide-react-native/icons/user-check";
 import UserMinus from "lucide-react-native/icons/user-minus";
-import UserPlus from "lucide-react-native/icons/user-plus";
 import X from "lucide-react-native/icons/x";
 import { useState } from "react";
 
@@ -28,14 +26,13 @@ export function BuddyButton({ profile }: { profile: Profile }) {
       {relation === null && (
         <Button
           label="Request buddy"
-          icon={UserPlus}
           isLoading={request.isPending}
           isDisabled={!isLoaded}
           onPress={request.mutate}
         />
       )}
       {relation === "incomingRequest" && (
-        <Button label="Accept request" icon={Check} isLoading={accept.isPending} onPress={accept.mutate} />
+        <Button label="Accept request" isLoading={accept.isPending} onPress={accept.mutate} />
       )}
       {(isBuddy || relation === "sentRequest") && (
         <Button

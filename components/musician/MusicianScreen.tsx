@@ -3,6 +3,7 @@ import UserX from "lucide-react-native/icons/user-x";
 import WifiOff from "lucide-react-native/icons/wifi-off";
 
 import { PublicWins } from "@/components/feed/PublicWins";
+import { MessageButton } from "@/components/messages/MessageButton";
 import { ProfileHeader } from "@/components/profile/ProfileHeader";
 import { ConnectionBanner } from "@/components/sync/ConnectionBanner";
 import { EmptyState } from "@/components/ui/EmptyState";
@@ -29,6 +30,7 @@ function MusicianDetails({ profile }: { profile: Profile }) {
       <ProfileHeader profile={profile} />
       <Row gap="sm" hasEqualWidths>
         <BuddyButton profile={profile} />
+        <MessageButton profile={profile} />
       </Row>
       <MusicianStreak profile={profile} />
       <MusicianPractice uid={profile.id} />
