@@ -11,7 +11,7 @@ import {
 import { callFunction } from "./callFunction";
 import type { FirebaseClients } from "./firebaseClients";
 
-async function joinChunks<Cursor>(
+export async function joinChunks<Cursor>(
   fetchChunk: (cursor: Cursor | null) => Promise<ExportChunk<Cursor>>,
 ): Promise<string> {
   let chunk = await fetchChunk(null);

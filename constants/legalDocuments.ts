@@ -56,41 +56,43 @@ export const PRIVACY_POLICY: LegalDocument = {
       heading: "Only for you",
       paragraphs: [
         "Your email address, time zone, settings, session notes, goals and moods are never shown to other musicians. Neither is the number of cheers on your posts.",
-        "Your recordings are private until you attach one to a win. Then whoever can see that win can play it.",
+        "Your recordings are backed up to your account, and are private until you attach one to a win. Then whoever can see that win can play it.",
       ],
     },
     {
       heading: "What other musicians see",
       paragraphs: [
         "Signed-in musicians can see your name, handle, photo, instruments, level, streak, minutes, charts, badges and public wins. Discover also shows the pieces you practiced most recently.",
-        "Your buddies see your other wins, when you are practicing and the sessions you finish. People in a room see your timer, your piece and what you write there.",
-        "Turn off “Show to others” on a piece to keep its title to yourself. In Settings you can leave Discover and stop the automatic feed items. Someone you block can’t see your profile, posts or rooms.",
+        "Your buddies see your other wins, when you are practicing and the sessions you finish. Whoever can see a post can read your comments on it.",
+        "The room list shows who is in each room. People in a room see your timer, your piece and what you write there.",
+        "Turn off “Show to others” on a piece to keep its title to yourself. In Settings you can leave Discover and stop the automatic feed items. Someone you block can’t see your profile or posts, message you or join a room you are in. Where you meet in someone else’s group or comments, the app hides you from each other.",
       ],
     },
     {
       heading: "Messages and reports",
       paragraphs: [
-        "Messages are shown only to the people in the conversation, but they aren’t end-to-end encrypted. When someone reports content, moderators see a copy of it. A room’s chat is deleted when the room closes.",
+        "Messages are shown only to the people in the conversation, but they aren’t end-to-end encrypted. When someone reports content, moderators see a copy of it and which account reported it. That copy stays, even if the content is deleted, until its author deletes their account. A room’s chat is deleted when the room closes.",
       ],
     },
     {
       heading: "Microphone, camera and notifications",
       paragraphs: [
         "The tuner analyzes sound on your phone and stores none of it. The microphone and camera record only when you start a recording or take a profile photo.",
-        "If you allow notifications, we store a token that identifies your phone so that we can deliver them. Signing out removes it.",
+        "If you allow notifications, we store a token that identifies your phone so that we can deliver them. Signing out stops them.",
       ],
     },
     {
       heading: "Where it is stored",
       paragraphs: [
-        "Your data is stored with Google Firebase, and a copy of your recent practice stays on your phone so that it works offline. Sign-in codes pass through our email provider, and notifications through Apple’s or Google’s delivery service.",
-        "To limit abuse we keep a hash of your IP address for about a day after a sign-in attempt. Firebase also keeps request logs for a limited time.",
+        "Your data is stored with Google Firebase, and a copy of your recent practice stays on your phone so that it works offline. Sign-in codes pass through our email provider, and notifications, with the start of a message, through Apple’s or Google’s delivery service. For a passkey we store only its public key.",
+        "To limit abuse we keep hashes of your email and IP addresses for about two days after a sign-in attempt. Firebase also keeps request logs for a limited time.",
       ],
     },
     {
       heading: "Export and deletion",
       paragraphs: [
-        "In Settings, under Your data, you can export your data or delete your account. Deleting stops sign-in and hides your profile at once. Your records, messages and files are erased within 30 days.",
+        "In Settings, under Your data, you can export your data or delete your account. The export lists your recordings without their audio and video. If you can’t sign in, write to us and we will delete the account for you.",
+        "Deleting stops sign-in and hides your profile and posts at once. Your records, messages and files are erased within 30 days, and your direct conversations are erased for both people. Reports you made and moderators’ decisions are kept without your identity or your words.",
       ],
     },
   ],

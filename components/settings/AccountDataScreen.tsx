@@ -26,7 +26,7 @@ import type { ExportFormat } from "@/types/accountData";
 
 const DELETION_EFFECTS: { icon: LucideIcon; text: string }[] = [
   { icon: EyeOff, text: "Your profile and posts disappear at once, and shared streaks end." },
-  { icon: Smartphone, text: "You’re signed out everywhere, and this phone is cleared." },
+  { icon: Smartphone, text: "Sign-in stops on every device, and this phone is cleared." },
   { icon: Trash, text: "Your sessions, recordings and messages are erased within 30 days." },
 ];
 

@@ -2,6 +2,7 @@ import { useStore } from "zustand";
 
 import { useServices } from "@/context/ServicesContext";
 import { useStores } from "@/context/StoresContext";
+import type { SharedFile } from "@/device/sharing";
 import { useAction } from "@/hooks/useAction";
 import { useToday } from "@/hooks/useToday";
 import type { ExportFormat } from "@/types/accountData";
@@ -17,7 +18,7 @@ export function useDataExport() {
   const today = useToday();
   const unsyncedCount = useStore(syncQueue, (state) => state.pendingWrites.length + state.refusedWrites.length);
   const download = useAction((format: ExportFormat) => api.accountData.fetchExport(format));
-  const sharing = useAction(device.sharing.shareFile);
+  const sharing = useAction((file: SharedFile) => device.sharing.shareFile(file));
 
   function exportData(format: ExportFormat): void {
     const { baseName, mimeType } = FILE_TYPES[format];
