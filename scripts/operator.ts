@@ -12,14 +12,25 @@ const ACTIONS_BY_COMMAND = new Map<string, OperatorAction>([
 const USAGE = `Usage: npm run operator -- <project id> <${[...ACTIONS_BY_COMMAND.keys()].join("|")}> <email>`;
 
 /** The Admin SDK uses the operator's Application Default Credentials. */
-async function runOperatorCommand([projectId, command = "", email, ...extraArguments]: string[]): Promise<void> {
+async function runOperatorCommand([
+  projectId,
+  command = "",
+  email,
+  ...extraArguments
+]: string[]): Promise<void> {
   const action = ACTIONS_BY_COMMAND.get(command);
   if (action === undefined || email === undefined || extraArguments.length > 0) throw new Error(USAGE);
 
   const app = initializeApp({ projectId });
   try {
-    const dependencies = { firestore: getFirestore(app), auth: getAuth(app), clock: { getNow: () => new Date() } };
-    console.log(JSON.stringify(await applyOperatorAction(dependencies, action, email.trim().toLowerCase()), null, 2));
+    const dependencies = {
+      firestore: getFirestore(app),
+      auth: getAuth(app),
+      clock: { getNow: () => new Date() },
+    };
+    console.log(
+      JSON.stringify(await applyOperatorAction(dependencies, action, email.trim().toLowerCase()), null, 2),
+    );
   } finally {
     await deleteApp(app);
   }

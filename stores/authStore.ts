@@ -3,6 +3,7 @@ import { createStore } from "zustand/vanilla";
 import { getCacheKeyPrefix } from "@/constants/storageKeys";
 import type { Services } from "@/stores/services";
 
+import { deleteLocalUserData } from "./account/accountDeletion";
 import { createStores, type Stores } from "./createStores";
 import { removeStorageEntries } from "./persistedStore";
 import type { ReadonlyStore } from "./readonlyStore";
@@ -22,8 +23,10 @@ export function createAuthStore(services: Services): ReadonlyStore<AuthState> {
     const previous = store.getState();
     if (previous.status === "signedIn") {
       store.setState({ status: "loading" }, true);
-      await previous.stores.dispose();
-      await removeStorageEntries(services.device.storage, getCacheKeyPrefix(previous.stores.uid));
+      const { uid: previousUid, accountDeletion, dispose } = previous.stores;
+      await dispose();
+      if (accountDeletion.isDeleted.getState()) await deleteLocalUserData(services, previousUid);
+      else await removeStorageEntries(services.device.storage, getCacheKeyPrefix(previousUid));
     }
     store.setState(
       uid === null

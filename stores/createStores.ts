@@ -1,5 +1,6 @@
 import type { Services } from "@/stores/services";
 
+import { createAccountDeletion } from "./account/accountDeletion";
 import { createAccountStores } from "./account/createAccountStores";
 import { createConnectionStore } from "./connectionStore";
 import { createFeedStore } from "./feed/createFeedStore";
@@ -52,6 +53,7 @@ export async function createStores(services: Services, uid: string) {
     room,
     messages,
     ...accountStores,
+    accountDeletion: createAccountDeletion(context),
     queryClient: createQueryClient(context),
     dispose: scope.dispose,
   };

@@ -23,7 +23,16 @@ export const OPERATOR_ID = "operator";
 /** auditLog/{id}. No client can read it. The purge of an account sets that user's id to null. */
 export const auditRecordSchema = z.object({
   id: idSchema,
-  action: z.enum(["resolve", "restore", "remove", "suspend", "reinstate", "grantModerator", "revokeModerator", "deleteAccount"]),
+  action: z.enum([
+    "resolve",
+    "restore",
+    "remove",
+    "suspend",
+    "reinstate",
+    "grantModerator",
+    "revokeModerator",
+    "deleteAccount",
+  ]),
   actorId: idSchema.nullable(),
   /** The user whose account or content the action concerns. */
   subjectId: idSchema.nullable(),
@@ -44,6 +53,10 @@ export type ActionInput = z.infer<typeof actionInputSchema>;
 export const pageInputSchema = z.object({
   limit: z.coerce.number().int().min(1).max(MAX_PAGE_SIZE).default(PAGE_SIZE),
   /** "{createdAt}.{id}" of the previous page's last item. */
-  cursor: z.string().regex(/^\d{1,15}\.[\w-]{1,128}$/).nullable().default(null),
+  cursor: z
+    .string()
+    .regex(/^\d{1,15}\.[\w-]{1,128}$/)
+    .nullable()
+    .default(null),
 });
 export type PageInput = z.infer<typeof pageInputSchema>;

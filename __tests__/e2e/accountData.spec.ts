@@ -4,7 +4,9 @@ import { readDocument } from "@/__tests__/support/backend";
 import { expect, test } from "@/__tests__/support/browser";
 import { seedSession } from "@/__tests__/support/practice";
 
-test("the exported CSV is UTF-8 with a byte order mark, and keeps a formula as text", async ({ musician }) => {
+test("the exported CSV is UTF-8 with a byte order mark, and keeps a formula as text", async ({
+  musician,
+}) => {
   const { page } = musician;
   await seedSession(musician, { daysAgo: 1, goal: "Dvořák", note: "=1+1" });
   await page.goto("/settings");

@@ -24,7 +24,11 @@ export async function callEndpoint(caller: TestUser | string | null, endpoint: s
 }
 
 /** Returns the report's id. */
-export async function fileReport(reporter: TestUser, target: ReportTarget, details: string | null = null): Promise<string> {
+export async function fileReport(
+  reporter: TestUser,
+  target: ReportTarget,
+  details: string | null = null,
+): Promise<string> {
   await reporter.api.reports.createReport({ target, reason: "spam", details });
   const { docs } = await admin.firestore.collection("reports").where("reporterId", "==", reporter.uid).get();
   return docs.find((report) => report.get("target.id") === target.id).id;

@@ -50,11 +50,15 @@ async function populateCredentials({ user }: Scenario): Promise<void> {
 }
 
 async function populateRelations({ user, buddy }: Scenario) {
-  const [blocker, blocked, addressee] = await Promise.all([createTestUser(), createTestUser(), createTestUser()]);
+  const [blocker, blocked, addressee] = await Promise.all([
+    createTestUser(),
+    createTestUser(),
+    createTestUser(),
+  ]);
   await blocker.api.blocks.blockUser(user.uid);
   await user.api.blocks.blockUser(blocked.uid);
   await user.api.buddies.requestBuddy(addressee.uid);
-  await addressee.api.buddies.declineBuddyRequest(user.uid);
+  await addressee.api.buddies.declineRequest(user.uid);
   await user.api.sharedStreaks.startSharedStreak(buddy.uid);
   await buddy.api.sharedStreaks.acceptSharedStreak(user.uid);
   await admin.firestore.doc(`sharedStreakReminders/${user.uid}`).set({ date: "2027-01-01" });
@@ -70,21 +74,38 @@ async function populateFeed({ user, buddy, marker }: Scenario) {
   await buddy.api.posts.setCheer(postId, true);
   await user.api.posts.deletePost(await shareWin(user));
   for (const { api } of [user, buddy]) {
-    await api.feed.updatePracticingNow({ sessionId: randomUUID(), pieceId: null, elapsedSec: 0, paused: false });
+    await api.feed.updatePracticingNow({
+      sessionId: randomUUID(),
+      pieceId: null,
+      elapsedSec: 0,
+      paused: false,
+    });
   }
 
   await fileReport(buddy, { type: "comment", parentId: buddyPostId, id: commentId });
   await fileReport(buddy, { type: "user", id: user.uid }, marker);
   const reportAboutUserId = await fileReport(buddy, { type: "post", id: postId });
-  const reportByUserId = await fileReport(user, { type: "comment", parentId: postId, id: buddyCommentId }, marker);
-  const { body: auditAboutUser } = await callEndpoint(await createModerator(), `POST /reports/${reportAboutUserId}/resolve`, { note: marker });
+  const reportByUserId = await fileReport(
+    user,
+    { type: "comment", parentId: postId, id: buddyCommentId },
+    marker,
+  );
+  const { body: auditAboutUser } = await callEndpoint(
+    await createModerator(),
+    `POST /reports/${reportAboutUserId}/resolve`,
+    { note: marker },
+  );
   await callEndpoint(user, `POST /users/${buddy.uid}/reinstate`);
   return { postId, buddyPostId, reportByUserId, auditRecordId: auditAboutUser.id };
 }
 
 async function populateThreads({ user, buddy, marker }: Scenario) {
   const direct = await user.api.threads.openDirectThread(buddy.uid);
-  const group = await user.api.threads.createGroup({ requestId: randomUUID(), name: marker, buddyIds: [buddy.uid] });
+  const group = await user.api.threads.createGroup({
+    requestId: randomUUID(),
+    name: marker,
+    buddyIds: [buddy.uid],
+  });
   for (const { threadId } of [direct, group]) {
     const messageId = randomUUID();
     await user.api.threads.sendMessage({ id: messageId, threadId, text: marker });

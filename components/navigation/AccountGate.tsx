@@ -15,12 +15,15 @@ import { useIsOnline } from "@/hooks/useConnection";
 /** Renders `children` once the account is active, onboarded and cached on this phone. */
 export function AccountGate({ children }: { children: ReactNode }) {
   const { api, supportEmail } = useServices();
-  const { connection, practiceLog } = useStores();
+  const { accountDeletion, connection, practiceLog } = useStores();
   const loadStatus = useStore(practiceLog.loadStatus);
   const isAccountInactive = useStore(connection, (state) => state.isAccountInactive);
+  const isDeleted = useStore(accountDeletion.isDeleted);
   const isOnline = useIsOnline();
   const signOutAction = { label: "Sign out", onPress: () => void api.auth.signOut() };
 
+  // The sign-out that follows a deletion is under way.
+  if (isDeleted) return null;
   if (isAccountInactive) {
     return (
       <Screen>

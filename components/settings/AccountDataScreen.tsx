@@ -58,7 +58,9 @@ export function AccountDataScreen() {
   return (
     <Screen header={<StackHeader title="Your data" />} gap="lg">
       <ConnectionBanner message="You’re offline. Connect to export your data or delete your account." />
-      {unsyncedCount > 0 && <Banner variant="accent" icon={CloudOff} message={getUnsyncedNotice(unsyncedCount)} />}
+      {unsyncedCount > 0 && (
+        <Banner variant="accent" icon={CloudOff} message={getUnsyncedNotice(unsyncedCount)} />
+      )}
 
       <Section title="Export my data">
         <Card variant="featured" gap="xs">

@@ -16,7 +16,17 @@ export const browserConnectivity: Connectivity = {
 /** A browser refuses a wake lock to a hidden or headless page, so the preview takes none. */
 export const browserKeepAwake: KeepAwake = { acquire: () => () => undefined };
 
-/** Desktop browsers have no share sheet, so the preview logs what would be shared. */
+/** Desktop browsers have no share sheet, so the preview logs a text and downloads a file. */
 export const browserSharing: Sharing = {
   shareText: async (text) => console.info(`Shared: ${text}`),
+
+  async shareFile({ name, mimeType, content }) {
+    const link = document.createElement("a");
+    link.href = URL.createObjectURL(new Blob([content], { type: mimeType }));
+    link.download = name;
+    link.click();
+    URL.revokeObjectURL(link.href);
+  },
+
+  deleteSharedFiles: async () => undefined,
 };

@@ -1,4 +1,10 @@
-import { FieldPath, type Firestore, type Query, type QueryDocumentSnapshot, Timestamp } from "firebase-admin/firestore";
+import {
+  FieldPath,
+  type Firestore,
+  type Query,
+  type QueryDocumentSnapshot,
+  Timestamp,
+} from "firebase-admin/firestore";
 
 import { fetchBuddyList } from "@/functions/buddies/buddyQueries";
 import type { FunctionDependencies } from "@/functions/shared/dependencies";
@@ -11,7 +17,9 @@ import { getExportSections } from "./exportSections";
 const FORMAT_VERSION = 1;
 
 function formatJson(value: unknown): string {
-  return JSON.stringify(value, (_, field: unknown) => (field instanceof Timestamp ? field.toMillis() : field));
+  return JSON.stringify(value, (_, field: unknown) =>
+    field instanceof Timestamp ? field.toMillis() : field,
+  );
 }
 
 /** `parentId` names the post of a comment or cheer, and the thread or room of a message. */
@@ -45,14 +53,18 @@ async function fetchHeader({ firestore, clock }: FunctionDependencies, account: 
       ...entry,
     })),
   };
-  return `{${Object.entries(fields).map(([key, value]) => `\n  "${key}": ${formatJson(value)}`).join(",")}`;
+  return `{${Object.entries(fields)
+    .map(([key, value]) => `\n  "${key}": ${formatJson(value)}`)
+    .join(",")}`;
 }
 
 function resumeQuery(firestore: Firestore, query: Query, { documentPath }: JsonCursor): Query {
   try {
     return query.startAfter(firestore.doc(documentPath));
   } catch (error) {
-    throw new AppError("invalidInput", `documentPath ${documentPath} is outside the section`, { cause: error });
+    throw new AppError("invalidInput", `documentPath ${documentPath} is outside the section`, {
+      cause: error,
+    });
   }
 }
 

@@ -9,7 +9,18 @@ import { type CsvCursor, EXPORT_CHUNK_SIZE, type ExportChunk } from "@/types/acc
 import { type Piece, pieceSchema } from "@/types/piece";
 import { type Session, sessionSchema } from "@/types/session";
 
-const COLUMN_NAMES = ["Date", "Started at (UTC)", "Minutes", "Seconds", "Piece", "Composer", "Goal", "Note", "Mood", "Source"];
+const COLUMN_NAMES = [
+  "Date",
+  "Started at (UTC)",
+  "Minutes",
+  "Seconds",
+  "Piece",
+  "Composer",
+  "Goal",
+  "Note",
+  "Mood",
+  "Source",
+];
 
 function toRow(session: Session, piece: Piece | undefined) {
   return [
@@ -46,7 +57,12 @@ export async function exportSessionsCsv(
   const { docs } = await (cursor === null ? query : query.startAfter(cursor.startedAt, cursor.id)).get();
   const sessions = docs.map((snapshot) => parseDocument(snapshot, sessionSchema));
   const pieces = await fetchSessionPieces(firestore, caller.id, sessions);
-  const rows = sessions.map((session) => toRow(session, pieces.find(({ id }) => id === session.pieceId)));
+  const rows = sessions.map((session) =>
+    toRow(
+      session,
+      pieces.find(({ id }) => id === session.pieceId),
+    ),
+  );
 
   const text = stringify(cursor === null ? [COLUMN_NAMES, ...rows] : rows, {
     // Without a byte order mark, Excel decodes the file in the system's legacy encoding.

@@ -21,8 +21,18 @@ const DELETION_RATE_LIMIT: RateLimit = { maxCount: 10, windowSec: secondsInHour 
 
 export function createAccountDataFunctions(dependencies: FunctionDependencies) {
   return {
-    exportAccountJson: createCallable(dependencies, exportAccountJsonContract, EXPORT_RATE_LIMIT, exportAccountJson),
-    exportSessionsCsv: createCallable(dependencies, exportSessionsCsvContract, EXPORT_RATE_LIMIT, exportSessionsCsv),
+    exportAccountJson: createCallable(
+      dependencies,
+      exportAccountJsonContract,
+      EXPORT_RATE_LIMIT,
+      exportAccountJson,
+    ),
+    exportSessionsCsv: createCallable(
+      dependencies,
+      exportSessionsCsvContract,
+      EXPORT_RATE_LIMIT,
+      exportSessionsCsv,
+    ),
     deleteAccount: createCallable(dependencies, deleteAccountContract, DELETION_RATE_LIMIT, (_, caller) =>
       deleteAccount(dependencies, caller.id),
     ),

@@ -12,7 +12,12 @@ const CONCURRENT_PURGE_COUNT = 5;
 
 /** Collections with one document, and its subcollections, for each uid. */
 const COLLECTIONS_KEYED_BY_UID = ["profiles", "searchIndex", "users", "userStats"];
-const OWNER_FIELDS_BY_COLLECTION = { handles: "uid", passkeys: "uid", passkeyChallenges: "uid", pushTokens: "userId" };
+const OWNER_FIELDS_BY_COLLECTION = {
+  handles: "uid",
+  passkeys: "uid",
+  passkeyChallenges: "uid",
+  pushTokens: "userId",
+};
 const FILE_DIRECTORIES = ["avatars", "recordings"];
 
 async function purgeOwnDocuments({ firestore }: FunctionDependencies, uid: string): Promise<void> {
@@ -20,7 +25,9 @@ async function purgeOwnDocuments({ firestore }: FunctionDependencies, uid: strin
     await firestore.recursiveDelete(firestore.doc(`${collectionId}/${uid}`));
   }
   for (const [collectionId, field] of Object.entries(OWNER_FIELDS_BY_COLLECTION)) {
-    await forEachDocument(firestore.collection(collectionId).where(field, "==", uid), ({ ref }) => ref.delete());
+    await forEachDocument(firestore.collection(collectionId).where(field, "==", uid), ({ ref }) =>
+      ref.delete(),
+    );
   }
 }
 

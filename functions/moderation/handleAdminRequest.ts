@@ -35,7 +35,10 @@ async function verifyBearerToken(auth: Auth, request: Request): Promise<string> 
 }
 
 /** Returns the moderator's uid. The role is read on every request, so revoking it takes effect at once. */
-async function authorizeModerator({ auth, firestore }: FunctionDependencies, request: Request): Promise<string> {
+async function authorizeModerator(
+  { auth, firestore }: FunctionDependencies,
+  request: Request,
+): Promise<string> {
   const account = await fetchAccount(firestore, await verifyBearerToken(auth, request));
   if (account?.status !== "active" || account.role !== "moderator") {
     throw new AppError("permissionDenied", "the caller is not an active moderator");
@@ -43,7 +46,11 @@ async function authorizeModerator({ auth, firestore }: FunctionDependencies, req
   return account.id;
 }
 
-function routeRequest(dependencies: FunctionDependencies, moderatorId: string, request: Request): Promise<object> {
+function routeRequest(
+  dependencies: FunctionDependencies,
+  moderatorId: string,
+  request: Request,
+): Promise<object> {
   const [, resource, id, ...rest] = request.path.split("/");
   const route = [request.method, resource, ...(id === undefined ? [] : [":id"]), ...rest].join(" ");
   const parsePageInput = () => parseInput(pageInputSchema, request.query);

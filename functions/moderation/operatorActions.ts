@@ -6,7 +6,10 @@ import { type AuditRecord, OPERATOR_ID } from "@/types/moderation";
 
 import { writeAuditRecord } from "./auditLog";
 
-export type OperatorAction = Extract<AuditRecord["action"], "grantModerator" | "revokeModerator" | "deleteAccount">;
+export type OperatorAction = Extract<
+  AuditRecord["action"],
+  "grantModerator" | "revokeModerator" | "deleteAccount"
+>;
 
 /** For scripts/operator.ts. No deployed function calls it, so only the project's credentials can change a role. */
 export async function applyOperatorAction(
@@ -23,8 +26,16 @@ export async function applyOperatorAction(
     if (isDeletedAccount(await fetchAccount(firestore, uid, transaction))) {
       throw new AppError("notFound", `the account with the email ${email} is deleted`);
     }
-    transaction.update(firestore.doc(`accounts/${uid}`), { role: action === "grantModerator" ? "moderator" : "musician" });
-    return writeAuditRecord(dependencies, transaction, { action, actorId: OPERATOR_ID, subjectId: uid, reportId: null, note: null });
+    transaction.update(firestore.doc(`accounts/${uid}`), {
+      role: action === "grantModerator" ? "moderator" : "musician",
+    });
+    return writeAuditRecord(dependencies, transaction, {
+      action,
+      actorId: OPERATOR_ID,
+      subjectId: uid,
+      reportId: null,
+      note: null,
+    });
   });
   if (action === "deleteAccount") await deleteAccount(dependencies, uid);
   return auditRecord;

@@ -12,7 +12,8 @@ function purgeReportTargets(firestore: Firestore, reports: Query, uid: string): 
   return forEachDocument(reports, (snapshot) => {
     const { reporterId, authorId, targetPath } = parseDocument(snapshot, storedReportSchema);
     return firestore.runTransaction(async (transaction) => {
-      const list = reporterId === null ? null : await transaction.get(firestore.doc(`reportedTargets/${reporterId}`));
+      const list =
+        reporterId === null ? null : await transaction.get(firestore.doc(`reportedTargets/${reporterId}`));
       if (list?.exists) transaction.update(list.ref, { paths: FieldValue.arrayRemove(targetPath) });
       if (authorId === uid) transaction.delete(snapshot.ref);
       else transaction.update(snapshot.ref, { target: null, targetPath: null });

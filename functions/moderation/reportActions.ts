@@ -6,13 +6,23 @@ import type { FunctionDependencies } from "@/functions/shared/dependencies";
 import { parseOptionalDocument } from "@/functions/shared/documents";
 import { deleteMessage } from "@/functions/threads/deleteMessage";
 import { AppError } from "@/types/appError";
-import { type ActionInput, type AuditRecord, type ReportAction, type StoredReport, storedReportSchema } from "@/types/moderation";
+import {
+  type ActionInput,
+  type AuditRecord,
+  type ReportAction,
+  type StoredReport,
+  storedReportSchema,
+} from "@/types/moderation";
 import type { ReportTarget } from "@/types/report";
 
 import { writeAuditRecord } from "./auditLog";
 import { fetchTargetState } from "./listOpenReports";
 
-async function assertIsApplicable(firestore: Firestore, action: ReportAction, report: StoredReport): Promise<void> {
+async function assertIsApplicable(
+  firestore: Firestore,
+  action: ReportAction,
+  report: StoredReport,
+): Promise<void> {
   const targetType = report.target?.type;
   const targetState = await fetchTargetState(firestore, report);
   // Without an open report, no moderator would see the hidden post again.
@@ -20,7 +30,10 @@ async function assertIsApplicable(firestore: Firestore, action: ReportAction, re
     throw new AppError("invalidInput", "targetState is hidden: restore or remove the post");
   }
   if (action === "restore" && (targetType !== "post" || targetState === "deleted")) {
-    throw new AppError("invalidInput", `cannot restore a target of type ${targetType} in state ${targetState}`);
+    throw new AppError(
+      "invalidInput",
+      `cannot restore a target of type ${targetType} in state ${targetState}`,
+    );
   }
   if (action === "remove" && targetType === "user") {
     throw new AppError("invalidInput", "target type is user: suspend the user, then resolve the report");
@@ -28,10 +41,15 @@ async function assertIsApplicable(firestore: Firestore, action: ReportAction, re
 }
 
 /** Resolves `report` and every other open report of its target. */
-async function resolveReports(firestore: Firestore, transaction: Transaction, { id, targetPath }: StoredReport): Promise<void> {
+async function resolveReports(
+  firestore: Firestore,
+  transaction: Transaction,
+  { id, targetPath }: StoredReport,
+): Promise<void> {
   const reports = firestore.collection("reports");
   const openReports = reports.where("targetPath", "==", targetPath).where("state", "==", "open");
-  const references = targetPath === null ? [reports.doc(id)] : (await transaction.get(openReports)).docs.map(({ ref }) => ref);
+  const references =
+    targetPath === null ? [reports.doc(id)] : (await transaction.get(openReports)).docs.map(({ ref }) => ref);
   for (const reference of references) transaction.update(reference, { state: "resolved" });
 }
 

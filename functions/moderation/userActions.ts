@@ -20,9 +20,20 @@ export function applyUserAction(
     const account = await fetchAccount(firestore, uid, transaction);
     if (isDeletedAccount(account)) throw new AppError("notFound", `user ${uid} does not exist`);
     if (action === "suspend" && account?.role === "moderator") {
-      throw new AppError("permissionDenied", `user ${uid} is a moderator: an operator must revoke the role first`);
+      throw new AppError(
+        "permissionDenied",
+        `user ${uid} is a moderator: an operator must revoke the role first`,
+      );
     }
-    transaction.update(firestore.doc(`accounts/${uid}`), { status: action === "suspend" ? "suspended" : "active" });
-    return writeAuditRecord(dependencies, transaction, { action, actorId: moderatorId, subjectId: uid, reportId: null, note });
+    transaction.update(firestore.doc(`accounts/${uid}`), {
+      status: action === "suspend" ? "suspended" : "active",
+    });
+    return writeAuditRecord(dependencies, transaction, {
+      action,
+      actorId: moderatorId,
+      subjectId: uid,
+      reportId: null,
+      note,
+    });
   });
 }

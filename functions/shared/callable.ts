@@ -26,7 +26,7 @@ const CODES_BY_REASON: Partial<Record<ErrorReason, FunctionsErrorCode>> = {
 /** A handler of a callable without a result may return nothing. */
 type HandlerResult<Output extends z.ZodType> = Promise<z.input<Output> extends null ? void : z.input<Output>>;
 
-function parseInput<Input extends z.ZodType>(schema: Input, data: unknown): z.output<Input> {
+export function parseInput<Input extends z.ZodType>(schema: Input, data: unknown): z.output<Input> {
   const result = schema.safeParse(data);
   if (!result.success) throw new AppError("invalidInput", z.prettifyError(result.error));
   return result.data;

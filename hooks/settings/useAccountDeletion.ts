@@ -17,7 +17,8 @@ export function useAccountDeletion() {
   async function confirmAndDelete(): Promise<void> {
     const isConfirmed = await confirm({
       title: "Delete your account?",
-      message: "Your practice history, recordings, posts and messages will be erased for good. This can’t be undone.",
+      message:
+        "Your practice history, recordings, posts and messages will be erased for good. This can’t be undone.",
       confirmLabel: "Delete forever",
       cancelLabel: "Keep it",
       isDestructive: true,

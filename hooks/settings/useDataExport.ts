@@ -16,7 +16,10 @@ export function useDataExport() {
   const { api, device } = useServices();
   const { syncQueue } = useStores().practiceLog;
   const today = useToday();
-  const unsyncedCount = useStore(syncQueue, (state) => state.pendingWrites.length + state.refusedWrites.length);
+  const unsyncedCount = useStore(
+    syncQueue,
+    (state) => state.pendingWrites.length + state.refusedWrites.length,
+  );
   const download = useAction((format: ExportFormat) => api.accountData.fetchExport(format));
   const sharing = useAction((file: SharedFile) => device.sharing.shareFile(file));
 

@@ -31,7 +31,9 @@ describe("before the purge", () => {
 
     await api.accountData.deleteAccount();
 
-    await expect(getDoc(doc(firebase.firestore, `users/${uid}`))).rejects.toMatchObject({ code: "permission-denied" });
+    await expect(getDoc(doc(firebase.firestore, `users/${uid}`))).rejects.toMatchObject({
+      code: "permission-denied",
+    });
   });
 
   test("an existing ID token calls no function", async () => {
@@ -56,7 +58,9 @@ describe("before the purge", () => {
 
     await author.api.accountData.deleteAccount();
 
-    await expect(getDoc(doc(buddy.firebase.firestore, `posts/${postId}`))).rejects.toMatchObject({ code: "permission-denied" });
+    await expect(getDoc(doc(buddy.firebase.firestore, `posts/${postId}`))).rejects.toMatchObject({
+      code: "permission-denied",
+    });
   });
 });
 
@@ -80,7 +84,9 @@ describe("the purge job", () => {
 
   test("resumes after a failure", async () => {
     const { uid, email, purgeTime } = await deleteInThePast("2020-03-01");
-    await expect(purgeDeletedAccounts({ ...admin, auth: failingAuth }, purgeTime)).rejects.toThrow("unavailable");
+    await expect(purgeDeletedAccounts({ ...admin, auth: failingAuth }, purgeTime)).rejects.toThrow(
+      "unavailable",
+    );
 
     await purgeDeletedAccounts(admin, purgeTime);
 
@@ -121,8 +127,13 @@ describe("after the purge of an account with records in every collection", () =>
   }, POPULATION_TIMEOUT_MS);
 
   test("the scan found the uid in each collection before the deletion", () => {
-    const getCollectionIds = (path: string) => path.split("/").filter((_, index) => index % 2 === 0).join("/");
-    const expectedCollections = `accounts auditLog blocks buddies buddyLists handles passkeyChallenges passkeys posts
+    const getCollectionIds = (path: string) =>
+      path
+        .split("/")
+        .filter((_, index) => index % 2 === 0)
+        .join("/");
+    const expectedCollections =
+      `accounts auditLog blocks buddies buddyLists handles passkeyChallenges passkeys posts
       posts/cheers posts/comments practicingNow profiles pushTokens reportedTargets reports roomMemberships rooms
       rooms/messages rooms/presence searchIndex sharedStreakReminders sharedStreakSchedules sharedStreaks threads
       threads/messages userStats userStats/joinedRooms userStats/wins userStats/yearlyTotals users users/feed
@@ -157,7 +168,10 @@ describe("after the purge of an account with records in every collection", () =>
   });
 
   test("the audit record keeps the decision", async () => {
-    expect(await readDocument(`auditLog/${account.auditRecordId}`)).toMatchObject({ action: "resolve", subjectId: null });
+    expect(await readDocument(`auditLog/${account.auditRecordId}`)).toMatchObject({
+      action: "resolve",
+      subjectId: null,
+    });
   });
 
   test("the buddy's feed still loads", async () => {
@@ -169,7 +183,9 @@ describe("after the purge of an account with records in every collection", () =>
   test("the buddy still reads the group, with their own message", async () => {
     const { buddy, groupId } = account;
 
-    const { messages } = await new Promise((onValue, onError) => buddy.api.threads.subscribeToMessages(groupId, 20, { onValue, onError }));
+    const { messages } = await new Promise((onValue, onError) =>
+      buddy.api.threads.subscribeToMessages(groupId, 20, { onValue, onError }),
+    );
 
     expect(messages).toMatchObject([{ text: BUDDY_TEXT }]);
   });
@@ -177,7 +193,9 @@ describe("after the purge of an account with records in every collection", () =>
   test("the buddy's inbox lists only the group", async () => {
     const { buddy, groupId } = account;
 
-    const entries = await new Promise((onValue, onError) => buddy.api.threads.subscribeToInbox(buddy.uid, 20, { onValue, onError }));
+    const entries = await new Promise((onValue, onError) =>
+      buddy.api.threads.subscribeToInbox(buddy.uid, 20, { onValue, onError }),
+    );
 
     expect(entries).toMatchObject([{ thread: { id: groupId } }]);
   });

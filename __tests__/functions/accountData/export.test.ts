@@ -5,7 +5,12 @@ import { createSpark } from "@/__tests__/support/app/createSpark";
 import { createAccount, createSession } from "@/__tests__/support/app/records";
 import { admin, createTestUser } from "@/__tests__/support/backend";
 import { openResources } from "@/__tests__/support/cleanup";
-import { BUDDY_TEXT, PASSKEY_PUBLIC_KEY, populateAccount, PUSH_TOKEN } from "@/__tests__/support/populateAccount";
+import {
+  BUDDY_TEXT,
+  PASSKEY_PUBLIC_KEY,
+  populateAccount,
+  PUSH_TOKEN,
+} from "@/__tests__/support/populateAccount";
 import { seedPiece, seedSession } from "@/__tests__/support/practice";
 import { joinChunks } from "@/api/accountData";
 import { addDaysToDate } from "@/domain/calendar";
@@ -14,7 +19,8 @@ import { exportSessionsCsv } from "@/functions/accountData/exportSessionsCsv";
 import { EXPORT_CHUNK_SIZE } from "@/types/accountData";
 
 const POPULATION_TIMEOUT_MS = 240_000;
-const CSV_HEADER = '"Date","Started at (UTC)","Minutes","Seconds","Piece","Composer","Goal","Note","Mood","Source"\r\n';
+const CSV_HEADER =
+  '"Date","Started at (UTC)","Minutes","Seconds","Piece","Composer","Goal","Note","Mood","Source"\r\n';
 
 describe("the CSV", () => {
   async function exportSession(fields, pieceFields?): Promise<string> {
@@ -32,7 +38,15 @@ describe("the CSV", () => {
 
   test("has a row with each field of a session and its piece", async () => {
     const csv = await exportSession(
-      { localDate: "2026-03-01", startedAt: Date.parse("2026-03-01T09:00Z"), durationSec: 659, goal: "Legato", note: 'Très "doux",\nthen 🎻', mood: 4, source: "timer" },
+      {
+        localDate: "2026-03-01",
+        startedAt: Date.parse("2026-03-01T09:00Z"),
+        durationSec: 659,
+        goal: "Legato",
+        note: 'Très "doux",\nthen 🎻',
+        mood: 4,
+        source: "timer",
+      },
       { title: "Humoresque", composer: "Dvořák" },
     );
 
@@ -60,7 +74,9 @@ describe("the JSON of an account with records in every collection", () => {
   }, POPULATION_TIMEOUT_MS);
 
   test("has no empty section", () => {
-    const emptySections = Object.entries(JSON.parse(json)).filter(([, value]) => value === null || value.length === 0);
+    const emptySections = Object.entries(JSON.parse(json)).filter(
+      ([, value]) => value === null || value.length === 0,
+    );
 
     expect(emptySections).toEqual([]);
   });
@@ -89,23 +105,28 @@ describe("the JSON of an account with records in every collection", () => {
 });
 
 describe("chunks", () => {
-  test.each([EXPORT_CHUNK_SIZE, EXPORT_CHUNK_SIZE + 1])("of %i records join into valid JSON", async (sparkCount) => {
-    const { uid, api } = await createTestUser();
-    const batch = admin.firestore.batch();
-    for (let index = 0; index < sparkCount; index++) {
-      const date = addDaysToDate("2020-01-01", index);
-      batch.set(admin.firestore.doc(`users/${uid}/sparks/${date}`), createSpark({ date }));
-    }
-    await batch.commit();
+  test.each([EXPORT_CHUNK_SIZE, EXPORT_CHUNK_SIZE + 1])(
+    "of %i records join into valid JSON",
+    async (sparkCount) => {
+      const { uid, api } = await createTestUser();
+      const batch = admin.firestore.batch();
+      for (let index = 0; index < sparkCount; index++) {
+        const date = addDaysToDate("2020-01-01", index);
+        batch.set(admin.firestore.doc(`users/${uid}/sparks/${date}`), createSpark({ date }));
+      }
+      await batch.commit();
 
-    expect(JSON.parse(await api.accountData.fetchExport("json")).sparks).toHaveLength(sparkCount);
-  });
+      expect(JSON.parse(await api.accountData.fetchExport("json")).sparks).toHaveLength(sparkCount);
+    },
+  );
 
   test.each([
     { sectionName: "accounts", documentPath: "accounts/other" },
     { sectionName: "sessions", documentPath: "users/other/sessions/first" },
   ])("refuse the cursor %j", async (cursor) => {
-    await expect(exportAccountJson(admin, createAccount(), { cursor })).rejects.toMatchObject({ reason: "invalidInput" });
+    await expect(exportAccountJson(admin, createAccount(), { cursor })).rejects.toMatchObject({
+      reason: "invalidInput",
+    });
   });
 });
 
@@ -132,9 +153,14 @@ describe("with 20,000 sessions", () => {
   }, POPULATION_TIMEOUT_MS);
 
   test("the JSON has each session once", async () => {
-    const { sessions } = JSON.parse(await joinChunks((cursor) => exportAccountJson(dependencies, account, { cursor })));
+    const { sessions } = JSON.parse(
+      await joinChunks((cursor) => exportAccountJson(dependencies, account, { cursor })),
+    );
 
-    expect([sessions.length, new Set(sessions.map(({ id }) => id)).size]).toEqual([SESSION_COUNT, SESSION_COUNT]);
+    expect([sessions.length, new Set(sessions.map(({ id }) => id)).size]).toEqual([
+      SESSION_COUNT,
+      SESSION_COUNT,
+    ]);
   });
 
   test("the CSV has the header and each session once", async () => {

@@ -1,7 +1,13 @@
 import { doc, getDoc } from "firebase/firestore";
 import { randomUUID } from "node:crypto";
 
-import { admin, createTestUser, readDocument, seedTestUser, type TestUser } from "@/__tests__/support/backend";
+import {
+  admin,
+  createTestUser,
+  readDocument,
+  seedTestUser,
+  type TestUser,
+} from "@/__tests__/support/backend";
 import { addComment, createAuthorAndBuddy, shareWin, WIN_TEXT } from "@/__tests__/support/feed";
 import { callEndpoint, createModerator, fileReport } from "@/__tests__/support/moderation";
 import { deleteAccount } from "@/functions/accountData/deleteAccount";
@@ -28,7 +34,10 @@ async function listOpenReports(limit = 100) {
   const reports = [];
   let cursor = null;
   do {
-    const { body } = await callEndpoint(moderator, `GET /reports?limit=${limit}${cursor ? `&cursor=${cursor}` : ""}`);
+    const { body } = await callEndpoint(
+      moderator,
+      `GET /reports?limit=${limit}${cursor ? `&cursor=${cursor}` : ""}`,
+    );
     reports.push(...body.items);
     cursor = body.nextCursor;
   } while (cursor !== null);
@@ -44,7 +53,15 @@ async function fetchStatus(...parameters: Parameters<typeof callEndpoint>): Prom
 }
 
 describe("access", () => {
-  const ENDPOINTS = ["GET /reports", "GET /audit", "POST /reports/a/resolve", "POST /reports/a/restore", "POST /reports/a/remove", "POST /users/a/suspend", "POST /users/a/reinstate"];
+  const ENDPOINTS = [
+    "GET /reports",
+    "GET /audit",
+    "POST /reports/a/resolve",
+    "POST /reports/a/restore",
+    "POST /reports/a/remove",
+    "POST /users/a/suspend",
+    "POST /users/a/reinstate",
+  ];
 
   test.each(ENDPOINTS)("%s answers 401 without a token", async (endpoint) => {
     expect(await fetchStatus(null, endpoint)).toBe(401);
@@ -58,18 +75,23 @@ describe("access", () => {
     expect(await fetchStatus("not-a-token", "GET /reports")).toBe(401);
   });
 
-  test.each([{ role: "musician" }, { status: "suspended" }])("an existing token gets 403 after %j", async (change) => {
-    const formerModerator = await createModerator();
+  test.each([{ role: "musician" }, { status: "suspended" }])(
+    "an existing token gets 403 after %j",
+    async (change) => {
+      const formerModerator = await createModerator();
 
-    await admin.firestore.doc(`accounts/${formerModerator.uid}`).update(change);
+      await admin.firestore.doc(`accounts/${formerModerator.uid}`).update(change);
 
-    expect(await fetchStatus(formerModerator, "GET /reports")).toBe(403);
-  });
+      expect(await fetchStatus(formerModerator, "GET /reports")).toBe(403);
+    },
+  );
 
   test("a moderator's client cannot read the audit log", async () => {
     const { body } = await callEndpoint(moderator, `POST /users/${(await seedTestUser()).uid}/suspend`);
 
-    await expect(getDoc(doc(moderator.firebase.firestore, `auditLog/${body.id}`))).rejects.toMatchObject({ code: "permission-denied" });
+    await expect(getDoc(doc(moderator.firebase.firestore, `auditLog/${body.id}`))).rejects.toMatchObject({
+      code: "permission-denied",
+    });
   });
 
   test.each([
@@ -105,7 +127,11 @@ describe("the report list", () => {
   test("keeps a report open, and resolvable, after its reporter and target are purged", async () => {
     const { author, buddy } = await createAuthorAndBuddy();
     const postId = await shareWin(author);
-    const reportId = await fileReport(author, { type: "comment", parentId: postId, id: await addComment(buddy, postId) });
+    const reportId = await fileReport(author, {
+      type: "comment",
+      parentId: postId,
+      id: await addComment(buddy, postId),
+    });
     await deleteAccount(admin, author.uid);
     await purgeAccount(admin, author.uid);
     expect(await findOpenReport(reportId)).toMatchObject({ content: "Bravo!", target: null });
@@ -150,7 +176,12 @@ describe("report actions", () => {
 
   async function createRoom(host: TestUser, guest: TestUser): Promise<string> {
     const roomId = randomUUID();
-    await host.api.rooms.createRoom(roomId, { name: "Scales", topic: null, capacity: 2, visibility: "buddies" });
+    await host.api.rooms.createRoom(roomId, {
+      name: "Scales",
+      topic: null,
+      capacity: 2,
+      visibility: "buddies",
+    });
     await guest.api.rooms.joinRoom(roomId);
     return roomId;
   }
@@ -186,13 +217,19 @@ describe("report actions", () => {
     const { author, buddy } = await createAuthorAndBuddy();
     const roomId = await createRoom(author, buddy);
 
-    await callEndpoint(moderator, `POST /reports/${await fileReport(buddy, { type: "room", id: roomId })}/remove`);
+    await callEndpoint(
+      moderator,
+      `POST /reports/${await fileReport(buddy, { type: "room", id: roomId })}/remove`,
+    );
 
     expect(await readDocument(`rooms/${roomId}`)).toMatchObject({ state: "closed" });
   });
 
   test.each(["remove", "restore"])("%s is refused for a reported user", async (action) => {
-    const reportId = await fileReport(await createTestUser(), { type: "user", id: (await seedTestUser()).uid });
+    const reportId = await fileReport(await createTestUser(), {
+      type: "user",
+      id: (await seedTestUser()).uid,
+    });
 
     expect(await fetchStatus(moderator, `POST /reports/${reportId}/${action}`)).toBe(400);
   });
@@ -209,7 +246,13 @@ describe("report actions", () => {
     await callEndpoint(moderator, `POST /reports/${reportId}/remove`, { note: "Advertising" });
 
     expect((await callEndpoint(moderator, "GET /audit")).body.items).toContainEqual(
-      expect.objectContaining({ action: "remove", actorId: moderator.uid, subjectId: author.uid, reportId, note: "Advertising" }),
+      expect.objectContaining({
+        action: "remove",
+        actorId: moderator.uid,
+        subjectId: author.uid,
+        reportId,
+        note: "Advertising",
+      }),
     );
   });
 });
@@ -236,7 +279,11 @@ describe("user actions", () => {
 
     const { body } = await callEndpoint(moderator, `POST /users/${uid}/${action}`);
 
-    expect(await readDocument(`auditLog/${body.id}`)).toMatchObject({ action, actorId: moderator.uid, subjectId: uid });
+    expect(await readDocument(`auditLog/${body.id}`)).toMatchObject({
+      action,
+      actorId: moderator.uid,
+      subjectId: uid,
+    });
   });
 
   test.each(["suspend", "reinstate"])("%s does not change a deleted account", async (action) => {

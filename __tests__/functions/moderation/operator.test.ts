@@ -7,7 +7,11 @@ import { applyOperatorAction } from "@/functions/moderation/operatorActions";
 
 /** The child inherits the emulators' addresses from this process. */
 function runScript(...parameters: string[]) {
-  return promisify(execFile)(process.execPath, ["--import", "tsx", "scripts/operator.ts", PROJECT_ID, ...parameters], { env: process.env });
+  return promisify(execFile)(
+    process.execPath,
+    ["--import", "tsx", "scripts/operator.ts", PROJECT_ID, ...parameters],
+    { env: process.env },
+  );
 }
 
 test("the script grants the role to an address in any case", async () => {
@@ -19,7 +23,10 @@ test("the script grants the role to an address in any case", async () => {
 });
 
 test("the script fails with its usage for an unknown command", async () => {
-  await expect(runScript("promote", createUniqueEmail())).rejects.toMatchObject({ code: 1, stderr: expect.stringContaining("Usage:") });
+  await expect(runScript("promote", createUniqueEmail())).rejects.toMatchObject({
+    code: 1,
+    stderr: expect.stringContaining("Usage:"),
+  });
 });
 
 test("revokeModerator takes the role back", async () => {
@@ -43,9 +50,15 @@ test("an action writes an audit record", async () => {
 
   const { id } = await applyOperatorAction(admin, "grantModerator", email);
 
-  expect(await readDocument(`auditLog/${id}`)).toMatchObject({ action: "grantModerator", actorId: "operator", subjectId: uid });
+  expect(await readDocument(`auditLog/${id}`)).toMatchObject({
+    action: "grantModerator",
+    actorId: "operator",
+    subjectId: uid,
+  });
 });
 
 test("an unknown address is an error", async () => {
-  await expect(applyOperatorAction(admin, "grantModerator", createUniqueEmail())).rejects.toMatchObject({ reason: "notFound" });
+  await expect(applyOperatorAction(admin, "grantModerator", createUniqueEmail())).rejects.toMatchObject({
+    reason: "notFound",
+  });
 });
