@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 
 import { getWinId } from "@/domain/posts";
+import { fetchPost } from "@/functions/feed/postAccess";
 import type { FeedItem } from "@/types/feed";
 import type { WinInput } from "@/types/post";
 
@@ -49,4 +50,10 @@ export async function fetchFeedItems(
   author: Pick<TestUser, "profile">,
 ): Promise<FeedItem[]> {
   return (await reader.api.feed.fetchPage(reader.uid, [author.profile], null)).items;
+}
+
+export async function fetchStoredPost(postId: string) {
+  const post = await fetchPost(admin.firestore, postId);
+  if (post === null) throw new Error(`postId ${postId} does not exist`);
+  return post;
 }

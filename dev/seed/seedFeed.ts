@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 
-import { millisecondsInMinute, minutesInDay, secondsInMinute } from "date-fns/constants";
+import { millisecondsInDay, millisecondsInMinute, minutesInDay, secondsInMinute } from "date-fns/constants";
 
 import { toLocalDate } from "@/domain/calendar";
 import { updatePracticingNow } from "@/functions/feed/practicingNow";
@@ -111,7 +111,16 @@ async function seedRun(
   });
 }
 
+/** Spreads the "are buddies" rows over past weeks, so that they do not fill the top of the feed. */
+async function backdateBuddyLinks({ firestore, clock }: FunctionDependencies): Promise<void> {
+  const links = await firestore.collection("buddies").where("status", "==", "accepted").get();
+  for (const [index, { ref }] of links.docs.entries()) {
+    await ref.update({ acceptedAt: clock.getNow().getTime() - (10 + 3 * index) * millisecondsInDay });
+  }
+}
+
 export async function seedFeed(dependencies: FunctionDependencies, users: SeededUsers): Promise<void> {
+  await backdateBuddyLinks(dependencies);
   for (const win of listWins(users)) await seedWin(dependencies, win);
   await seedCurrentSessions(dependencies, users.aiko);
   await seedRun(dependencies, users.jonas, 24);

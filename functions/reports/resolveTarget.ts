@@ -2,7 +2,9 @@ import type { Firestore } from "firebase-admin/firestore";
 
 import { canViewUser, fetchReadablePost } from "@/functions/feed/postAccess";
 import { resolveRoom, resolveRoomMessage } from "@/functions/rooms/reportTargets";
+import { resolveRoom, resolveRoomMessage } from "@/functions/rooms/reportTargets";
 import { parseOptionalDocument } from "@/functions/shared/documents";
+import { resolveMessage } from "@/functions/threads/resolveMessage";
 import type { Account } from "@/types/account";
 import { commentSchema } from "@/types/comment";
 import { profileSchema } from "@/types/profile";
@@ -36,7 +38,7 @@ async function resolveUser(firestore: Firestore, reporter: Account, uid: string)
   return profile && { authorId: uid, content: `${profile.displayName} (@${profile.handle})` };
 }
 
-export async function resolveTarget(
+export function resolveTarget(
   firestore: Firestore,
   reporter: Account,
   target: ReportTarget,
@@ -52,7 +54,11 @@ export async function resolveTarget(
       return resolveRoom(firestore, reporter, target.id);
     case "roomMessage":
       return resolveRoomMessage(firestore, reporter, target.parentId, target.id);
-    default:
-      return null;
+    case "room":
+      return resolveRoom(firestore, reporter, target.id);
+    case "roomMessage":
+      return resolveRoomMessage(firestore, reporter, target.parentId, target.id);
+    case "message":
+      return resolveMessage(firestore, reporter, target.parentId, target.id);
   }
 }
