@@ -6,6 +6,8 @@ import { Text } from "@/components/ui/Text";
 import type { ChatEntry } from "@/hooks/rooms/useRoomChat";
 import { formatCheer } from "@/utils/formatRoom";
 
+const EN_SPACE = "\u2002";
+
 export function ChatLine({ entry, lineCount }: { entry: ChatEntry; lineCount?: number }) {
   const { authorName, text, sentAt, hasFailed } = entry;
 
@@ -24,7 +26,7 @@ export function ChatLine({ entry, lineCount }: { entry: ChatEntry; lineCount?: n
       <Text variant="supportingStrong" tone={hasFailed ? "danger" : "accent"}>
         {hasFailed ? "Not sent" : authorName}
       </Text>
-      {"  "}
+      {EN_SPACE}
       {text}
     </Text>
   );

@@ -15,6 +15,7 @@ import Animated, {
 } from "react-native-reanimated";
 
 import { Icon } from "@/components/ui/Icon";
+import { IconDisc } from "@/components/ui/IconDisc";
 import { Row } from "@/components/ui/Row";
 import { Text } from "@/components/ui/Text";
 import { useAnnouncement } from "@/components/ui/useAnnouncement";
@@ -44,7 +45,7 @@ function Particle({ icon, x, y, progress }: (typeof PARTICLES)[number] & { progr
 
   return (
     <Animated.View style={[styles.particle, motionStyle]}>
-      <Icon icon={icon} size="lg" />
+      <IconDisc icon={icon} variant="disc" size="sm" />
     </Animated.View>
   );
 }

@@ -62,15 +62,18 @@ export function RoomForm(options: RoomFormOptions) {
             control={control}
             name="visibility"
             render={({ field }) => (
-              <SegmentedControl
-                label="Who can join"
-                options={VISIBILITY_OPTIONS}
-                value={field.value}
-                onChange={field.onChange}
-              />
+              <Column gap="sm">
+                <Text variant="supportingStrong">Who can join</Text>
+                <SegmentedControl
+                  label="Who can join"
+                  options={VISIBILITY_OPTIONS}
+                  value={field.value}
+                  onChange={field.onChange}
+                />
+              </Column>
             )}
           />
-          <Text variant="supporting" tone="muted">
+          <Text variant="caption" tone="muted">
             A room shares timers and chat, never sound.
             {joinedRoom !== null && !isSaving && ` You’ll leave ${joinedRoom.name}.`}
           </Text>

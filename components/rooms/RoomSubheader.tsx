@@ -39,7 +39,7 @@ export function RoomSubheader({ room, isReadOnly }: { room: Room; isReadOnly: bo
   return (
     <>
       <Row style={styles.row}>
-        <Text variant="supporting" tone="muted" align="center" numberOfLines={2} isFlexible>
+        <Text variant="caption" tone="muted" align="center" numberOfLines={2} isFlexible>
           {joinDetails(formatOccupancy(room), room.topic)}
         </Text>
         <IconButton

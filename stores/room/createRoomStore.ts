@@ -141,8 +141,8 @@ export async function createRoomStore(context: StoreContext & { timer: TimerStor
   function changeMembership(request: () => Promise<RoomReference | null>): Promise<void> {
     return runSerially(async () => {
       const joinedRoom = await request();
-      await stored.update(() => ({ joinedRoom, pendingLeaveRoomId: null }));
       resetLiveState();
+      await stored.update(() => ({ joinedRoom, pendingLeaveRoomId: null }));
       followJoinedRoom();
     });
   }
