@@ -54,10 +54,6 @@ export function resolveTarget(
       return resolveRoom(firestore, reporter, target.id);
     case "roomMessage":
       return resolveRoomMessage(firestore, reporter, target.parentId, target.id);
-    case "room":
-      return resolveRoom(firestore, reporter, target.id);
-    case "roomMessage":
-      return resolveRoomMessage(firestore, reporter, target.parentId, target.id);
     case "message":
       return resolveMessage(firestore, reporter, target.parentId, target.id);
   }
