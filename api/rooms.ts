@@ -41,8 +41,6 @@ import { subscribeToDocument, subscribeToQuery } from "./documents";
 import { awaitRequest } from "./errors";
 import { type FirebaseClients, getCurrentUid } from "./firebaseClients";
 
-const CHAT_MESSAGE_COUNT = 100;
-
 const localPresenceSchema = roomPresenceSchema.extend({ heartbeatAt: serverTimeSchema.nullable() });
 
 function isAcknowledged(presence: { heartbeatAt: number | null }): presence is RoomPresence {
@@ -90,14 +88,10 @@ export function createRoomsApi(firebase: FirebaseClients) {
         }),
       ),
 
-    /** The latest messages and cheers in server order, the oldest first. A pending one comes last. */
-    subscribeToMessages: (roomId: string, observer: Observer<RoomMessage[]>) =>
+    /** The latest `maxCount` messages and cheers in server order, the oldest first. A pending one comes last. */
+    subscribeToMessages: (roomId: string, maxCount: number, observer: Observer<RoomMessage[]>) =>
       subscribeToQuery(
-        query(
-          collection(firestore, "rooms", roomId, "messages"),
-          orderBy("sentAt"),
-          limitToLast(CHAT_MESSAGE_COUNT),
-        ),
+        query(collection(firestore, "rooms", roomId, "messages"), orderBy("sentAt"), limitToLast(maxCount)),
         roomMessageSchema,
         observer,
       ),

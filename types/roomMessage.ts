@@ -5,6 +5,8 @@ import { serverTimeSchema } from "./serverTime";
 import { createTextSchema } from "./text";
 
 export const MAX_ROOM_MESSAGE_LENGTH = 280;
+/** How many of the latest messages the chat strip and the opened chat listen to. */
+export const CHAT_MESSAGE_COUNTS = { strip: 6, history: 100 };
 /** The rules refuse a user's next cheer within this time. */
 export const CHEER_INTERVAL_MS = 5000;
 

@@ -12,6 +12,6 @@ function isTimestampLike(value: unknown): value is TimestampLike {
 
 /** A Timestamp of either Firestore SDK, parsed to an instant. An instant passes through, as from the cache. */
 export const serverTimeSchema = z.union([
-  instantSchema,
   z.custom<TimestampLike>(isTimestampLike).transform((timestamp) => Math.floor(timestamp.toMillis())),
+  instantSchema,
 ]);

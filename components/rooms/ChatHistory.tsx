@@ -23,12 +23,13 @@ const SCROLL_BEHAVIOR = { startRenderingFromBottom: true, autoscrollToBottomThre
 type ChatHistoryProps = {
   roomId: string;
   entries: ChatEntry[];
+  isLoading: boolean;
   isReadOnly: boolean;
   onResend: (message: OutgoingRoomMessage) => void;
   onClose: () => void;
 };
 
-export function ChatHistory({ roomId, entries, isReadOnly, onResend, onClose }: ChatHistoryProps) {
+export function ChatHistory({ roomId, entries, isLoading, isReadOnly, onResend, onClose }: ChatHistoryProps) {
   const [reportTarget, setReportTarget] = useState<ReportTarget | null>(null);
 
   function renderAction({ id, text, authorName, isOwn, hasFailed }: ChatEntry) {
@@ -59,7 +60,10 @@ export function ChatHistory({ roomId, entries, isReadOnly, onResend, onClose }: 
     <>
       <Section title="Chat" action={{ label: "Show musicians", onPress: onClose }} />
       <List
+        // The list starts at the bottom only when it mounts with its rows.
+        key={String(isLoading)}
         items={entries}
+        isLoading={isLoading}
         getKey={({ id }) => id}
         renderItem={(entry) => (
           <Row gap="sm" style={styles.row}>

@@ -15,6 +15,7 @@ import { useLeaveRoom } from "@/hooks/rooms/useRoomActions";
 import { useRoomChat } from "@/hooks/rooms/useRoomChat";
 import { useIsOnline } from "@/hooks/useConnection";
 import type { RoomReference } from "@/types/room";
+import { CHAT_MESSAGE_COUNTS } from "@/types/roomMessage";
 
 import { ChatComposer } from "./ChatComposer";
 import { ChatHistory } from "./ChatHistory";
@@ -28,14 +29,21 @@ import { RoomTimerControls } from "./RoomTimerControls";
 export function JoinedRoomScreen({ joinedRoom }: { joinedRoom: RoomReference }) {
   const roomStore = useStores().room;
   const { room, hasError } = useRoomState();
+  const [isChatOpen, setIsChatOpen] = useState(false);
+  const [chatMessageCount, setChatMessageCount] = useState(CHAT_MESSAGE_COUNTS.strip);
   const { participants, subscription: presence } = useParticipants(room);
-  const { entries, sendMessage, subscription: chat } = useRoomChat(joinedRoom.id, room);
+  const { entries, sendMessage, subscription: chat } = useRoomChat(joinedRoom.id, room, chatMessageCount);
   const newCheer = useNewCheer(chat.data, entries);
   const leave = useLeaveRoom();
   const isOnline = useIsOnline();
-  const [isChatOpen, setIsChatOpen] = useState(false);
   const hasListenerError = hasError || presence.error !== null || chat.error !== null;
   const isReadOnly = !isOnline || hasListenerError || room === null;
+
+  function openChat() {
+    setIsChatOpen(true);
+    // Offline, a new listener would replace the loaded messages with nothing.
+    if (!isReadOnly) setChatMessageCount(CHAT_MESSAGE_COUNTS.history);
+  }
 
   function retryListeners() {
     roomStore.retry();
@@ -52,6 +60,7 @@ export function JoinedRoomScreen({ joinedRoom }: { joinedRoom: RoomReference }) 
         <ChatHistory
           roomId={room.id}
           entries={entries}
+          isLoading={chat.data === undefined}
           isReadOnly={isReadOnly}
           onResend={sendMessage}
           onClose={() => setIsChatOpen(false)}
@@ -72,9 +81,7 @@ export function JoinedRoomScreen({ joinedRoom }: { joinedRoom: RoomReference }) 
   );
   const footer = (
     <Column gap="sm">
-      {!isChatOpen && chat.data !== undefined && (
-        <ChatStrip entries={entries} onPress={() => setIsChatOpen(true)} />
-      )}
+      {!isChatOpen && chat.data !== undefined && <ChatStrip entries={entries} onPress={openChat} />}
       <ChatComposer roomId={joinedRoom.id} isReadOnly={isReadOnly} onSend={sendMessage} />
       <RoomTimerControls />
     </Column>

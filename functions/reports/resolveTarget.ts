@@ -2,7 +2,6 @@ import type { Firestore } from "firebase-admin/firestore";
 
 import { canViewUser, fetchReadablePost } from "@/functions/feed/postAccess";
 import { resolveRoom, resolveRoomMessage } from "@/functions/rooms/reportTargets";
-import { resolveRoom, resolveRoomMessage } from "@/functions/rooms/reportTargets";
 import { parseOptionalDocument } from "@/functions/shared/documents";
 import { resolveMessage } from "@/functions/threads/resolveMessage";
 import type { Account } from "@/types/account";

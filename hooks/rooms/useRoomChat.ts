@@ -19,7 +19,7 @@ export interface ChatEntry extends RoomMessage {
 }
 
 /** The chat in server order, then the user's failed messages. It listens only while `room` is not null. */
-export function useRoomChat(roomId: string, room: Room | null) {
+export function useRoomChat(roomId: string, room: Room | null, maxCount: number) {
   const { api } = useServices();
   const { uid } = useStores();
   const hiddenUserIds = useHiddenUserIds();
@@ -29,8 +29,8 @@ export function useRoomChat(roomId: string, room: Room | null) {
   const subscription = useSubscription(
     useCallback(
       (observer: Observer<RoomMessage[]>) =>
-        isAdmitted ? api.rooms.subscribeToMessages(roomId, observer) : () => undefined,
-      [api, isAdmitted, roomId],
+        isAdmitted ? api.rooms.subscribeToMessages(roomId, maxCount, observer) : () => undefined,
+      [api, isAdmitted, maxCount, roomId],
     ),
   );
   const send = useMutation({

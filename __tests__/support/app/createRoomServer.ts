@@ -31,7 +31,8 @@ export function createRoomServer({ room = createTestRoom(), presences = [], mess
   const observers = { room: new Set(), presence: new Set(), messages: new Set() };
 
   function createSubscribeStub(name, value) {
-    return jest.fn((_roomId, observer) => {
+    return jest.fn((...parameters) => {
+      const observer = parameters.at(-1);
       observers[name].add(observer);
       observer.onValue(value);
       return () => observers[name].delete(observer);
