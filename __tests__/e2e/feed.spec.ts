@@ -147,3 +147,24 @@ test("a buddy's timer shows live in the Feed and becomes a session card", async 
   await getButton(buddy.page, "New posts").click();
   await expect(buddy.page.getByRole("article")).toContainText("3 min");
 });
+
+test("a public win from the session summary appears in the Feed and on the author's profile", async ({
+  musician: { page },
+}) => {
+  await page.clock.install();
+  await page.goto("/practice");
+  await getButton(page, "Start").click();
+  await expect(page.getByRole("timer")).toBeVisible();
+  await page.clock.fastForward("03:00");
+  await getButton(page, "Reset").click();
+
+  await getButton(page, "Share a win").click();
+  await page.getByRole("textbox", { name: "What went well?" }).fill(WIN_TEXT);
+  await page.getByRole("radio", { name: "Everyone" }).click();
+  await getButton(page, "Share").click();
+
+  await expect(page).toHaveURL("/feed");
+  await expect(page.getByRole("article").getByText(WIN_TEXT)).toBeVisible();
+  await page.goto("/profile");
+  await expect(page.getByRole("article").getByText(WIN_TEXT)).toBeVisible();
+});

@@ -7,6 +7,7 @@ import Settings from "lucide-react-native/icons/settings";
 import Users from "lucide-react-native/icons/users";
 
 import { BadgeGrid } from "@/components/badges/BadgeGrid";
+import { PublicWins } from "@/components/feed/PublicWins";
 import { ConnectionBanner } from "@/components/sync/ConnectionBanner";
 import { ActionTile } from "@/components/ui/ActionTile";
 import { IconButton } from "@/components/ui/IconButton";
@@ -48,6 +49,7 @@ export function ProfileScreen() {
         </Row>
       </PracticeOverview>
       <BadgeGrid badges={badges} />
+      <PublicWins author={profile} />
     </Screen>
   );
 }

@@ -1,5 +1,5 @@
 import { useQueries, useQueryClient } from "@tanstack/react-query";
-import { useCallback, useState } from "react";
+import { useCallback } from "react";
 
 import { useConfirm } from "@/context/DialogContext";
 import { useServices } from "@/context/ServicesContext";
@@ -7,7 +7,7 @@ import { useIsReported } from "@/hooks/reports/useIsReported";
 import { useAction } from "@/hooks/useAction";
 import { useHiddenUserIds } from "@/hooks/useConnection";
 import { getProfileQuery } from "@/hooks/useProfile";
-import { useSubscription } from "@/hooks/useSubscription";
+import { useWindowSubscription } from "@/hooks/useWindowSubscription";
 import type { Comment } from "@/types/comment";
 import type { Observer } from "@/types/observer";
 import type { Profile } from "@/types/profile";
@@ -23,12 +23,13 @@ export function useComments(postId: string) {
   const { api } = useServices();
   const hiddenUserIds = useHiddenUserIds();
   const isReported = useIsReported();
-  const [maxCount, setMaxCount] = useState(COMMENT_PAGE_SIZE);
-  const { data, error, retry } = useSubscription(
+  const { data, error, retry, maxCount, loadMore } = useWindowSubscription(
     useCallback(
-      (observer: Observer<Comment[]>) => api.comments.subscribeToComments(postId, maxCount, observer),
-      [api, maxCount, postId],
+      (count: number, observer: Observer<Comment[]>) =>
+        api.comments.subscribeToComments(postId, count, observer),
+      [api, postId],
     ),
+    COMMENT_PAGE_SIZE,
   );
 
   const visibleComments = (data ?? []).filter(
@@ -53,7 +54,7 @@ export function useComments(postId: string) {
       retry();
       for (const query of failedQueries) void query.refetch();
     },
-    showEarlier: data?.length === maxCount ? () => setMaxCount(maxCount + COMMENT_PAGE_SIZE) : null,
+    showEarlier: data?.length === maxCount ? loadMore : null,
   };
 }
 
