@@ -1,5 +1,10 @@
+import { deleteApp, initializeApp } from "firebase-admin/app";
+import { getFirestore } from "firebase-admin/firestore";
+
+import { createAccount, createProfile } from "@/__tests__/support/app/records";
 import { admin, createTestUser, readDocument, seedTestUser } from "@/__tests__/support/backend";
-import { makeBuddies } from "@/__tests__/support/buddies";
+import { createUniqueWord, makeBuddies } from "@/__tests__/support/buddies";
+import { openResources } from "@/__tests__/support/cleanup";
 import { seedSharedStreak } from "@/dev/seed/seedSharedStreak";
 import { toLocalDate } from "@/domain/calendar";
 import { getPairId } from "@/domain/pairId";
@@ -80,14 +85,22 @@ test("the blocked user cannot lift the block", async () => {
 });
 
 test("a block past the limit is refused", async () => {
-  const [ana, ben] = await Promise.all([seedTestUser(), seedTestUser()]);
-  const batch = admin.firestore.batch();
+  // No trigger runs in another project; in the shared one, 500 blocks would delay every other test's triggers.
+  const app = initializeApp({ projectId: `demo-${createUniqueWord()}` }, "blockLimit");
+  openResources.add(() => deleteApp(app));
+  const firestore = getFirestore(app);
+  openResources.add(() => firestore.terminate());
+  const batch = firestore.batch();
+  batch.create(firestore.doc("accounts/ben"), createAccount());
+  batch.create(firestore.doc("profiles/ben"), createProfile());
   for (let index = 0; index < MAX_BLOCK_COUNT; index++) {
-    batch.create(admin.firestore.doc(`blocks/${ana.uid}_filler${index}`), { blockerId: ana.uid });
+    batch.create(firestore.doc(`blocks/ana_filler${index}`), { blockerId: "ana" });
   }
   await batch.commit();
 
-  await expect(createBlock(admin, ana.uid, ben.uid)).rejects.toMatchObject({ reason: "blockLimitReached" });
+  await expect(createBlock({ ...admin, firestore }, "ana", "ben")).rejects.toMatchObject({
+    reason: "blockLimitReached",
+  });
 });
 
 test("purgeBlocks removes the user's id from the other account", async () => {
