@@ -13,7 +13,7 @@ function getWarning(unsyncedCount: number): string {
 /** Asks, then signs out. It works offline. Disposing of the stores then cancels the reminders and clears the cache. */
 export function useSignOut() {
   const { api } = useServices();
-  const { practiceLog, room, notifications, feed } = useStores();
+  const { practiceLog, recordings, room, notifications, feed } = useStores();
   const confirm = useConfirm();
 
   const signOut = useAction(async () => {
@@ -22,9 +22,16 @@ export function useSignOut() {
     await api.auth.signOut();
   });
 
-  async function confirmAndSignOut(): Promise<void> {
+  function countUnsyncedChanges(): number {
     const { pendingWrites, refusedWrites } = practiceLog.syncQueue.getState();
-    const unsyncedCount = pendingWrites.length + refusedWrites.length;
+    const writes = [...pendingWrites, ...refusedWrites];
+    const recordingWriteCount = writes.filter((write) => write.collection === "recordings").length;
+    // A take recorded offline has both a write and an upload, and counts once.
+    return writes.length + Math.max(0, recordings.countPendingUploads() - recordingWriteCount);
+  }
+
+  async function confirmAndSignOut(): Promise<void> {
+    const unsyncedCount = countUnsyncedChanges();
     const isConfirmed = await confirm({
       title: "Sign out?",
       message: getWarning(unsyncedCount),
