@@ -14,7 +14,10 @@ function createRecentMessages(...senderIds: string[]) {
   );
 }
 
-function summarize(threads: Thread[], { receipt = EMPTY_READ_RECEIPT, hiddenUserIds = [] as string[] } = {}) {
+function summarizeThreads(
+  threads: Thread[],
+  { receipt = EMPTY_READ_RECEIPT, hiddenUserIds = [] as string[] } = {},
+) {
   return summarizeInbox(
     threads.map((thread) => ({ thread, receipt })),
     { uid: TEST_UID, hiddenUserIds, isHiddenMessage: (_, { senderId }) => hiddenUserIds.includes(senderId) },
@@ -48,13 +51,13 @@ test("recent messages drop the oldest past the limit", () => {
 test("the unread count covers other users' messages after the receipt", () => {
   const thread = createGroupThread({ recentMessages: createRecentMessages("ben", "ben", TEST_UID, "cora") });
 
-  expect(summarize([thread], { receipt: { lastReadAt: 1, isMuted: false } })[0]?.unreadCount).toBe(2);
+  expect(summarizeThreads([thread], { receipt: { lastReadAt: 1, isMuted: false } })[0]?.unreadCount).toBe(2);
 });
 
 test("a hidden user's messages are in neither the preview nor the unread count", () => {
   const thread = createGroupThread({ recentMessages: createRecentMessages("cora", "ben", "ben") });
 
-  expect(summarize([thread], { hiddenUserIds: ["ben"] })).toMatchObject([
+  expect(summarizeThreads([thread], { hiddenUserIds: ["ben"] })).toMatchObject([
     { preview: { excerpt: "Text 1" }, unreadCount: 1 },
   ]);
 });
@@ -69,7 +72,7 @@ test("a hidden user's message does not move a group up the list", () => {
     createGroupThread({ id: "second", updatedAt: 2, recentMessages: createRecentMessages("cora", "cora") }),
   ];
 
-  expect(summarize(threads, { hiddenUserIds: ["ben"] }).map(({ thread }) => thread.id)).toEqual([
+  expect(summarizeThreads(threads, { hiddenUserIds: ["ben"] }).map(({ thread }) => thread.id)).toEqual([
     "second",
     "first",
   ]);
@@ -78,11 +81,11 @@ test("a hidden user's message does not move a group up the list", () => {
 test("the direct thread with a hidden user is not listed", () => {
   const thread = createDirectThread({ recentMessages: createRecentMessages(TEST_UID) });
 
-  expect(summarize([thread], { hiddenUserIds: ["ben"] })).toEqual([]);
+  expect(summarizeThreads([thread], { hiddenUserIds: ["ben"] })).toEqual([]);
 });
 
 test("a group is listed before its first message, and a direct thread is not", () => {
-  expect(summarize([createDirectThread(), createGroupThread()])).toMatchObject([
+  expect(summarizeThreads([createDirectThread(), createGroupThread()])).toMatchObject([
     { thread: { kind: "group" } },
   ]);
 });
@@ -90,5 +93,5 @@ test("a group is listed before its first message, and a direct thread is not", (
 test("a muted thread adds nothing to the total unread count", () => {
   const thread = createGroupThread({ recentMessages: createRecentMessages("ben") });
 
-  expect(sumUnreadCounts(summarize([thread], { receipt: { lastReadAt: 0, isMuted: true } }))).toBe(0);
+  expect(sumUnreadCounts(summarizeThreads([thread], { receipt: { lastReadAt: 0, isMuted: true } }))).toBe(0);
 });

@@ -65,6 +65,7 @@ test("a group is created, written in, renamed, muted and left", async ({ createM
   await ben.page.goto("/messages");
 
   await ana.page.goto("/messages");
+  await getButton(ana.page, "New message").click();
   await getButton(ana.page, "New group").click();
   await ana.page.getByRole("textbox", { name: "Group name" }).fill("Trio");
   await ana.page.getByRole("checkbox", { name: "Ben Okoro" }).click();

@@ -1,7 +1,6 @@
 import { router } from "expo-router";
 import MessageCircle from "lucide-react-native/icons/message-circle";
 import SquarePen from "lucide-react-native/icons/square-pen";
-import UsersRound from "lucide-react-native/icons/users-round";
 
 import { ProfileButton } from "@/components/navigation/ProfileButton";
 import { ConnectionBanner } from "@/components/sync/ConnectionBanner";
@@ -27,12 +26,6 @@ function MessagesHeader() {
       title="Messages"
       actions={
         <>
-          <IconButton
-            variant="framed"
-            icon={UsersRound}
-            label="New group"
-            onPress={() => router.push("/groups/new")}
-          />
           <IconButton variant="framed" icon={SquarePen} label="New message" onPress={openNewMessage} />
           <ProfileButton />
         </>

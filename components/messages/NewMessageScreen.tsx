@@ -1,13 +1,16 @@
 import { router } from "expo-router";
+import UsersRound from "lucide-react-native/icons/users-round";
 import { ActivityIndicator } from "react-native";
 
 import { MusicianAvatar } from "@/components/musician/MusicianAvatar";
 import { ConnectionBanner } from "@/components/sync/ConnectionBanner";
 import { Card } from "@/components/ui/Card";
+import { IconDisc } from "@/components/ui/IconDisc";
 import { ListRow } from "@/components/ui/ListRow";
 import { Screen } from "@/components/ui/Screen";
 import { StackHeader } from "@/components/ui/StackHeader";
 import { colors } from "@/constants/designTokens";
+import { useBuddyIds } from "@/hooks/buddies/useBuddies";
 import { useOpenDirectThread } from "@/hooks/messages/useThreadActions";
 import type { Profile } from "@/types/profile";
 import { formatInstruments } from "@/utils/labels";
@@ -16,6 +19,7 @@ import { BuddyPicker } from "./BuddyPicker";
 
 export function NewMessageScreen() {
   const open = useOpenDirectThread(({ threadId }) => router.replace(`/threads/${threadId}`));
+  const hasBuddies = useBuddyIds().length > 0;
 
   function renderBuddy(profile: Profile) {
     const isOpening = open.isPending && open.variables === profile.id;
@@ -38,6 +42,15 @@ export function NewMessageScreen() {
   return (
     <Screen isScrollable={false} header={<StackHeader title="New message" />}>
       <ConnectionBanner message="You’re offline. Messages need a connection." />
+      {hasBuddies && (
+        <Card variant="featured" paddingVertical="xs">
+          <ListRow
+            title="New group"
+            leading={<IconDisc icon={UsersRound} />}
+            onPress={() => router.replace("/groups/new")}
+          />
+        </Card>
+      )}
       <BuddyPicker renderBuddy={renderBuddy} />
     </Screen>
   );

@@ -5,12 +5,13 @@ import type { FunctionDependencies } from "@/functions/shared/dependencies";
 import { deliverMessage } from "@/functions/threads/deliverMessage";
 import { openDirectThread } from "@/functions/threads/directThreads";
 import { createGroup } from "@/functions/threads/groups";
+import { getReceiptReference } from "@/functions/threads/threadDocuments";
 
 import type { SeededUsers } from "./seedDatabase";
 
 export type SeedMessage = [sender: { uid: string }, ageMin: number, text: string];
 
-/** Writes `messages` with their past times, and what the trigger derives from them. Returns their ids. */
+/** Writes `messages` at past times, each read by its sender, with what the trigger derives. Returns their ids. */
 export async function seedMessages(
   dependencies: FunctionDependencies,
   threadId: string,
@@ -19,12 +20,17 @@ export async function seedMessages(
   const nowMs = dependencies.clock.getNow().getTime();
   const messageIds = [];
   for (const [sender, ageMin, text] of messages) {
+    const sentAt = nowMs - ageMin * millisecondsInMinute;
     const { id } = await dependencies.firestore.collection(`threads/${threadId}/messages`).add({
       senderId: sender.uid,
       text,
-      sentAt: Timestamp.fromMillis(nowMs - ageMin * millisecondsInMinute),
+      sentAt: Timestamp.fromMillis(sentAt),
     });
     await deliverMessage(dependencies, threadId, id);
+    await getReceiptReference(dependencies.firestore, threadId, sender.uid).set(
+      { lastReadAt: sentAt },
+      { merge: true },
+    );
     messageIds.push(id);
   }
   return messageIds;
