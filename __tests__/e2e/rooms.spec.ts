@@ -10,7 +10,7 @@ function pressButton(page: Page, name: string | RegExp): Promise<void> {
   return page.getByRole("button", { name, exact: true }).click();
 }
 
-async function joinFromList({ page }: Musician, name: string): Promise<void> {
+async function joinListedRoom({ page }: Musician, name: string): Promise<void> {
   await page.goto("/rooms");
   await pressButton(page, `Join ${name}`);
   await expect(page.getByRole("button", { name: "Show chat" })).toBeVisible();
@@ -20,7 +20,7 @@ async function joinNewRoom(musician: Musician) {
   const name = createUniqueWord();
   const host = await createTestUser();
   const roomId = await seedRoom([host], { name });
-  await joinFromList(musician, name);
+  await joinListedRoom(musician, name);
   return { host, name, roomId };
 }
 
@@ -39,7 +39,7 @@ test("acceptance 6: a participant sees another's piece, running timer, message a
   await pressButton(ada.page, "Create room");
   await pressButton(ada.page, "Pick piece");
   await ada.page.getByRole("dialog").getByText("Clair de lune").click();
-  await joinFromList(ben, name);
+  await joinListedRoom(ben, name);
 
   await pressButton(ada.page, "Start");
 

@@ -31,6 +31,7 @@ export function ChatComposer({ roomId, isReadOnly, onSend }: ChatComposerProps) 
           placeholder="Say something kind"
           maxCharacters={MAX_ROOM_MESSAGE_LENGTH}
           returnKeyType="send"
+          submitBehavior="submit"
           readOnly={isReadOnly}
           onSubmitEditing={hasText ? submitForm : undefined}
         />

@@ -27,7 +27,7 @@ export function RoomPlaceholder({ isLoading }: { isLoading: boolean }) {
     return <EmptyState icon={UsersRound} message="Everyone appears here once you’re connected." />;
 
   return (
-    <Column role="progressbar" aria-label="Loading the room" isFlexible style={styles.clipped}>
+    <Column accessible role="progressbar" aria-label="Loading the room" isFlexible style={styles.clipped}>
       <Row gap="sm" hasEqualWidths>
         <TileSkeleton />
         <TileSkeleton />
