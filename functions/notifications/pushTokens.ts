@@ -1,17 +1,13 @@
-import { createHash } from "node:crypto";
-
 import type { Firestore } from "firebase-admin/firestore";
 import { z } from "zod";
 
 import type { FunctionDependencies } from "@/functions/shared/dependencies";
-import { parseDocument, parseOptionalDocument } from "@/functions/shared/documents";
+import { fetchDocumentsByValues, parseOptionalDocument } from "@/functions/shared/documents";
+import { hashKey } from "@/functions/shared/hash";
 import type { Account } from "@/types/account";
 import { instantSchema } from "@/types/common";
 
 export const MAX_TOKENS_PER_USER = 5;
-
-/** Firestore's limit for the values of an "in" filter. */
-const MAX_IN_FILTER_SIZE = 30;
 
 /** pushTokens/{hash of the token}. One document per token gives each token one user. */
 const pushTokenSchema = z.object({ token: z.string(), userId: z.string(), registeredAt: instantSchema });
@@ -19,17 +15,15 @@ type PushToken = z.infer<typeof pushTokenSchema>;
 
 function getTokenReference(firestore: Firestore, token: string) {
   // A token may contain "/" and exceed the maximum length of a document id.
-  return firestore.collection("pushTokens").doc(createHash("sha256").update(token).digest("hex"));
+  return firestore.collection("pushTokens").doc(hashKey(token));
 }
 
-export async function fetchPushTokens(firestore: Firestore, userIds: string[]): Promise<PushToken[]> {
-  const queries = [];
-  for (let index = 0; index < userIds.length; index += MAX_IN_FILTER_SIZE) {
-    const userIdChunk = userIds.slice(index, index + MAX_IN_FILTER_SIZE);
-    queries.push(firestore.collection("pushTokens").where("userId", "in", userIdChunk).get());
-  }
-  const results = await Promise.all(queries);
-  return results.flatMap(({ docs }) => docs.map((snapshot) => parseDocument(snapshot, pushTokenSchema)));
+export function fetchPushTokens(firestore: Firestore, userIds: string[]): Promise<PushToken[]> {
+  return fetchDocumentsByValues(
+    userIds,
+    (userIdGroup) => firestore.collection("pushTokens").where("userId", "in", userIdGroup),
+    pushTokenSchema,
+  );
 }
 
 /** Takes `token` over from any previous user, and drops the caller's oldest tokens beyond the limit. */

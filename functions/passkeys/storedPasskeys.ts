@@ -1,10 +1,9 @@
-import { createHash } from "node:crypto";
-
 import type { DocumentReference, Firestore, Transaction } from "firebase-admin/firestore";
 import { z } from "zod";
 
 import type { FunctionDependencies } from "@/functions/shared/dependencies";
 import { parseDocument, parseOptionalDocument } from "@/functions/shared/documents";
+import { hashKey } from "@/functions/shared/hash";
 import type { Account } from "@/types/account";
 import { type Passkey, passkeySchema } from "@/types/passkey";
 
@@ -19,7 +18,7 @@ export const storedPasskeySchema = passkeySchema.extend({
 export type StoredPasskey = z.infer<typeof storedPasskeySchema>;
 
 export function getPasskeyReference(firestore: Firestore, credentialId: string): DocumentReference {
-  return firestore.collection("passkeys").doc(createHash("sha256").update(credentialId).digest("hex"));
+  return firestore.collection("passkeys").doc(hashKey(credentialId));
 }
 
 export async function fetchPasskeys(

@@ -2,16 +2,15 @@ import type { Firestore, Transaction } from "firebase-admin/firestore";
 
 import { type Account, accountSchema } from "@/types/account";
 
-import { parseOptionalDocument } from "./documents";
+import { fetchDocument } from "./documents";
 
 /** Null for an account that does not exist. */
-export async function fetchAccount(
+export function fetchAccount(
   firestore: Firestore,
   uid: string,
   transaction?: Transaction,
 ): Promise<Account | null> {
-  const reference = firestore.doc(`accounts/${uid}`);
-  return parseOptionalDocument(await (transaction?.get(reference) ?? reference.get()), accountSchema);
+  return fetchDocument(firestore.doc(`accounts/${uid}`), accountSchema, transaction);
 }
 
 /** A trigger writes nothing for such an account, because the purge may already have passed the document. */

@@ -1,7 +1,15 @@
-import type { DocumentSnapshot, Query, QueryDocumentSnapshot } from "firebase-admin/firestore";
+import type {
+  DocumentReference,
+  DocumentSnapshot,
+  Query,
+  QueryDocumentSnapshot,
+  Transaction,
+} from "firebase-admin/firestore";
 import type { z } from "zod";
 
 const DEFAULT_PAGE_SIZE = 100;
+/** Firestore's limit for the values of an "in" or "array-contains-any" filter. */
+const MAX_FILTER_VALUE_COUNT = 30;
 
 /** Parses the document's fields, plus its id as `id`. */
 export function parseDocument<Value>(snapshot: DocumentSnapshot, schema: z.ZodType<Value>): Value {
@@ -13,6 +21,29 @@ export function parseOptionalDocument<Value>(
   schema: z.ZodType<Value>,
 ): Value | null {
   return snapshot?.exists ? parseDocument(snapshot, schema) : null;
+}
+
+/** Null for a document that does not exist. */
+export async function fetchDocument<Value>(
+  reference: DocumentReference,
+  schema: z.ZodType<Value>,
+  transaction?: Transaction,
+): Promise<Value | null> {
+  return parseOptionalDocument(await (transaction?.get(reference) ?? reference.get()), schema);
+}
+
+/** Runs `buildQuery` on groups of `values` that fit one filter. A document can match in several groups. */
+export async function fetchDocumentsByValues<Value>(
+  values: string[],
+  buildQuery: (valueGroup: string[]) => Query,
+  schema: z.ZodType<Value>,
+): Promise<Value[]> {
+  const queries: Query[] = [];
+  for (let index = 0; index < values.length; index += MAX_FILTER_VALUE_COUNT) {
+    queries.push(buildQuery(values.slice(index, index + MAX_FILTER_VALUE_COUNT)));
+  }
+  const results = await Promise.all(queries.map((query) => query.get()));
+  return results.flatMap(({ docs }) => docs.map((snapshot) => parseDocument(snapshot, schema)));
 }
 
 /**

@@ -1,11 +1,10 @@
-import { createHash } from "node:crypto";
-
 import { type Firestore, Timestamp } from "firebase-admin/firestore";
 import { z } from "zod";
 
 import { AppError, type ErrorReason } from "@/types/appError";
 
 import { parseOptionalDocument } from "./documents";
+import { hashKey } from "./hash";
 
 /** At most `maxCount` calls in the `windowSec` seconds that start with the first call. */
 export interface RateLimit {
@@ -26,7 +25,7 @@ export async function consumeRateLimit(
   now: Date,
 ): Promise<void> {
   // The hash keeps uids, email addresses and IP addresses out of the database.
-  const reference = firestore.collection("rateLimits").doc(createHash("sha256").update(key).digest("hex"));
+  const reference = firestore.collection("rateLimits").doc(hashKey(key));
   await firestore.runTransaction(async (transaction) => {
     const stored = parseOptionalDocument(await transaction.get(reference), counterSchema);
     const counter =

@@ -1,5 +1,3 @@
-import { createHash } from "node:crypto";
-
 import { millisecondsInDay } from "date-fns/constants";
 import {
   type DocumentReference,
@@ -10,6 +8,7 @@ import {
 import { z } from "zod";
 
 import { parseOptionalDocument } from "@/functions/shared/documents";
+import { hashKey } from "@/functions/shared/hash";
 import { instantSchema } from "@/types/common";
 
 /**
@@ -29,7 +28,7 @@ export type SignInRecord = z.infer<typeof signInRecordSchema>;
 const EMPTY_RECORD: SignInRecord = { code: null, sendTimes: [], wrongGuessTimes: [] };
 
 export function getSignInRecordReference(firestore: Firestore, email: string): DocumentReference {
-  return firestore.collection("signInCodes").doc(createHash("sha256").update(email).digest("hex"));
+  return firestore.collection("signInCodes").doc(hashKey(email));
 }
 
 export async function readSignInRecord(

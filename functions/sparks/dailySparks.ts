@@ -5,9 +5,10 @@ import { getNextSparkTime } from "@/domain/spark/sparkSchedule";
 import { fetchAccount, isDeletedAccount } from "@/functions/shared/accounts";
 import type { FunctionDependencies } from "@/functions/shared/dependencies";
 import { forEachDocument } from "@/functions/shared/documents";
+import { fetchProfile, fetchSettings } from "@/functions/shared/users";
 import type { Settings } from "@/types/settings";
 
-import { buildSpark, fetchSparkProfile, fetchSparkSettings } from "./sparkInputs";
+import { buildSpark } from "./sparkInputs";
 
 function getScheduleFields(settings: Settings | null, now: Date) {
   return { nextSparkAt: settings === null ? null : getNextSparkTime(now, settings.timeZone).getTime() };
@@ -20,7 +21,7 @@ export async function scheduleNextSpark(
 ): Promise<void> {
   await firestore.runTransaction(async (transaction) => {
     if (isDeletedAccount(await fetchAccount(firestore, uid, transaction))) return;
-    const settings = await fetchSparkSettings(firestore, uid, transaction);
+    const settings = await fetchSettings(firestore, uid, transaction);
     transaction.update(firestore.doc(`accounts/${uid}`), getScheduleFields(settings, clock.getNow()));
   });
 }
@@ -29,8 +30,8 @@ export async function generateDueSpark(firestore: Firestore, uid: string, now: D
   await firestore.runTransaction(async (transaction) => {
     if (isDeletedAccount(await fetchAccount(firestore, uid, transaction))) return;
     const [settings, profile] = await Promise.all([
-      fetchSparkSettings(firestore, uid, transaction),
-      fetchSparkProfile(firestore, uid),
+      fetchSettings(firestore, uid, transaction),
+      fetchProfile(firestore, uid),
     ]);
     if (settings !== null && profile !== null) {
       const date = toLocalDate(now, settings.timeZone);

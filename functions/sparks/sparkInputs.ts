@@ -1,29 +1,9 @@
-import type { Firestore, Transaction } from "firebase-admin/firestore";
+import type { Firestore } from "firebase-admin/firestore";
 
-import { isSupportedTimeZone } from "@/domain/calendar";
 import { generateSpark, selectSparkType, type SparkRequest } from "@/domain/spark/generateSpark";
 import { parseDocument, parseOptionalDocument } from "@/functions/shared/documents";
 import { pieceSchema, pieceStatsSchema, type PieceWithStats } from "@/types/piece";
-import { type Profile, profileSchema } from "@/types/profile";
-import { type Settings, settingsSchema } from "@/types/settings";
 import type { Spark } from "@/types/spark";
-
-/** Null before onboarding, and for a `timeZone` that `Intl` rejects, which security rules cannot detect. */
-export async function fetchSparkSettings(
-  firestore: Firestore,
-  uid: string,
-  transaction: Transaction,
-): Promise<Settings | null> {
-  const settings = parseOptionalDocument(
-    await transaction.get(firestore.doc(`users/${uid}`)),
-    settingsSchema,
-  );
-  return settings !== null && isSupportedTimeZone(settings.timeZone) ? settings : null;
-}
-
-export async function fetchSparkProfile(firestore: Firestore, uid: string): Promise<Profile | null> {
-  return parseOptionalDocument(await firestore.doc(`profiles/${uid}`).get(), profileSchema);
-}
 
 async function fetchUnarchivedPieces(firestore: Firestore, uid: string): Promise<PieceWithStats[]> {
   const { docs } = await firestore.collection(`users/${uid}/pieces`).where("status", "!=", "archived").get();

@@ -3,22 +3,23 @@ import { countUsedSwaps } from "@/domain/spark/sparkSchedule";
 import { fetchAccount } from "@/functions/shared/accounts";
 import type { FunctionDependencies } from "@/functions/shared/dependencies";
 import { parseOptionalDocument } from "@/functions/shared/documents";
+import { fetchProfile, fetchSettings } from "@/functions/shared/users";
 import type { Account } from "@/types/account";
 import { AppError } from "@/types/appError";
 import { MAX_SWAPS_PER_DAY, type Spark, sparkSchema } from "@/types/spark";
 
-import { buildSpark, fetchSparkProfile, fetchSparkSettings } from "./sparkInputs";
+import { buildSpark } from "./sparkInputs";
 
 export function swapSpark({ firestore, clock }: FunctionDependencies, { id: uid }: Account): Promise<Spark> {
   return firestore.runTransaction(async (transaction) => {
     // The account is read again inside the transaction, so that concurrent swaps cannot exceed the limit.
     const [account, settings, profile] = await Promise.all([
       fetchAccount(firestore, uid, transaction),
-      fetchSparkSettings(firestore, uid, transaction),
-      fetchSparkProfile(firestore, uid),
+      fetchSettings(firestore, uid, transaction),
+      fetchProfile(firestore, uid),
     ]);
     if (account === null || settings === null || profile === null) {
-      throw new AppError("notFound", `user ${uid} has no profile or no supported timeZone`);
+      throw new AppError("notFound", `user ${uid} has no profile or no settings`);
     }
 
     const date = toLocalDate(clock.getNow(), settings.timeZone);

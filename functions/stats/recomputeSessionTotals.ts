@@ -1,12 +1,9 @@
-import type { Firestore, Transaction } from "firebase-admin/firestore";
-
-import { isSupportedTimeZone, toLocalDate } from "@/domain/calendar";
+import { toLocalDate } from "@/domain/calendar";
 import { summarizePractice } from "@/domain/practiceSummary";
 import { fetchAccount, isDeletedAccount } from "@/functions/shared/accounts";
 import type { FunctionDependencies } from "@/functions/shared/dependencies";
-import { parseOptionalDocument } from "@/functions/shared/documents";
+import { FALLBACK_TIME_ZONE, fetchSettings } from "@/functions/shared/users";
 import type { Session } from "@/types/session";
-import { settingsSchema } from "@/types/settings";
 
 import { recomputeDailyTotals, writeDailyTotals } from "./dailyTotals";
 import { recomputePieceStats, writePieceStats } from "./pieceStats";
@@ -19,13 +16,6 @@ export interface SessionChange {
 }
 
 const TOTALS_INPUT_FIELDS = ["localDate", "durationSec", "pieceId", "startedAt"] as const;
-
-/** UTC for a `timeZone` that `Intl` rejects, which security rules cannot detect. */
-async function fetchTimeZone(firestore: Firestore, uid: string, transaction: Transaction): Promise<string> {
-  const snapshot = await transaction.get(firestore.doc(`users/${uid}`));
-  const timeZone = parseOptionalDocument(snapshot, settingsSchema)?.timeZone;
-  return timeZone !== undefined && isSupportedTimeZone(timeZone) ? timeZone : "UTC";
-}
 
 /**
  * Brings the daily totals, piece totals, streak and badges up to date after a session write. The change only
@@ -45,15 +35,16 @@ export async function recomputeSessionTotals(
 
   await firestore.runTransaction(async (transaction) => {
     if (isDeletedAccount(await fetchAccount(firestore, uid, transaction))) return;
-    const [storedStats, timeZone, dailyTotals, pieceStats] = await Promise.all([
+    const [storedStats, settings, dailyTotals, pieceStats] = await Promise.all([
       fetchUserStats(firestore, uid, transaction),
-      fetchTimeZone(firestore, uid, transaction),
+      fetchSettings(firestore, uid, transaction),
       recomputeDailyTotals(firestore, uid, dates, transaction),
       Promise.all(
         pieceIds.map((pieceId) => recomputePieceStats(firestore, uid, { pieceId, dates }, transaction)),
       ),
     ]);
 
+    const timeZone = settings?.timeZone ?? FALLBACK_TIME_ZONE;
     const summary = summarizePractice(dailyTotals.secondsByDate, toLocalDate(clock.getNow(), timeZone));
     writeDailyTotals(firestore, uid, dailyTotals, transaction);
     for (const stats of pieceStats) writePieceStats(firestore, uid, stats, transaction);
