@@ -47,8 +47,9 @@ service cloud.firestore {
       return value == null || isText(value, maxLength);
     }
 
+    // Firestore reserves the form __name__, so a trigger that reads such an id would fail on every retry.
     function isId(value) {
-      return value is string && value.matches('[A-Za-z0-9_-]{1,128}');
+      return value is string && value.matches('[A-Za-z0-9_-]{1,128}') && !value.matches('__.*__');
     }
 
     function isOptionalId(value) {

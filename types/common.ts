@@ -8,8 +8,11 @@ export const localDateSchema = z.iso.date();
 export type LocalTime = string;
 export const localTimeSchema = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/);
 
-/** A uid or document id. The pattern excludes "/", so an id cannot address another document path. */
-export const idSchema = z.string().regex(/^[\w-]{1,128}$/);
+/**
+ * A uid or document id. The pattern excludes "/", so an id cannot address another document path, and the form
+ * __name__, for which Firestore fails the request.
+ */
+export const idSchema = z.string().regex(/^(?!__.*__$)[\w-]{1,128}$/);
 
 /** An instant, in milliseconds since the epoch. */
 export const instantSchema = z.int().nonnegative();

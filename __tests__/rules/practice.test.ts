@@ -41,6 +41,7 @@ const COLLECTIONS = [
       ["a negative start", { startedAt: -1 }],
       ["an unknown source", { source: "import" }],
       ["a path as pieceId", { pieceId: "a/b" }],
+      ["a reserved document id as pieceId", { pieceId: "__piece__" }],
       ["an oversized goal", { goal: createOversizedText(MAX_GOAL_LENGTH) }],
       ["an oversized note", { note: createOversizedText(MAX_NOTE_LENGTH) }],
     ],
