@@ -5,8 +5,15 @@ import { parseDocument, parseOptionalDocument } from "@/functions/shared/documen
 import { pieceSchema, pieceStatsSchema, type PieceWithStats } from "@/types/piece";
 import type { Spark } from "@/types/spark";
 
+/** One job serves every user, so one very large library must not exhaust its memory or its timeout. */
+export const MAX_SPARK_PIECE_COUNT = 200;
+
 async function fetchUnarchivedPieces(firestore: Firestore, uid: string): Promise<PieceWithStats[]> {
-  const { docs } = await firestore.collection(`users/${uid}/pieces`).where("status", "!=", "archived").get();
+  const { docs } = await firestore
+    .collection(`users/${uid}/pieces`)
+    .where("status", "!=", "archived")
+    .limit(MAX_SPARK_PIECE_COUNT)
+    .get();
   if (docs.length === 0) return [];
   const statsSnapshots = await firestore.getAll(
     ...docs.map(({ id }) => firestore.doc(`users/${uid}/pieceStats/${id}`)),

@@ -1,8 +1,17 @@
-import { admin, createTestUser, readDocument, seedTestUser, waitUntil } from "@/__tests__/support/backend";
+import { createPiece } from "@/__tests__/support/app/records";
+import {
+  admin,
+  createIsolatedFirestore,
+  createTestUser,
+  readDocument,
+  seedTestUser,
+  waitUntil,
+} from "@/__tests__/support/backend";
 import type { TestUserOptions } from "@/__tests__/support/backend/testUser";
 import { toLocalTime } from "@/domain/calendar";
 import { generateSpark } from "@/domain/spark/generateSpark";
 import { generateDueSparks } from "@/functions/sparks/dailySparks";
+import { buildSpark, MAX_SPARK_PIECE_COUNT } from "@/functions/sparks/sparkInputs";
 
 // The instants lie in the past, so the job finds no due account of another test.
 const DUE_TIME = new Date("2025-02-09T00:05Z");
@@ -102,6 +111,27 @@ test("a repertoire Spark names the least recently practiced piece that is not ar
   await generateDueSparks(admin, DUE_TIME);
 
   expect(await readDocument(`users/${uid}/sparks/${DATE}`)).toMatchObject({ pieceId: "older" });
+});
+
+test("a repertoire Spark considers only the first MAX_SPARK_PIECE_COUNT pieces", async () => {
+  const { profile, settings } = await seedTestUser({ settings: { sparkInterests: ["repertoire"] } });
+  const firestore = createIsolatedFirestore();
+  const batch = firestore.batch();
+  const pieceIds = Array.from({ length: MAX_SPARK_PIECE_COUNT }, (_, index) => `piece${index}`);
+  for (const id of [...pieceIds, "surplus"]) {
+    const lastPracticedAt = id === "surplus" ? 1 : 2;
+    batch.set(firestore.doc(`users/${profile.id}/pieces/${id}`), createPiece({ id }));
+    batch.set(firestore.doc(`users/${profile.id}/pieceStats/${id}`), {
+      totalDurationSec: 60,
+      lastPracticedAt,
+    });
+  }
+  await batch.commit();
+
+  const request = { date: DATE, profile, preferences: settings, swapNumber: 0, replacedTitle: null };
+  const spark = await buildSpark(firestore, request);
+
+  expect(pieceIds).toContain(spark.pieceId);
 });
 
 test("a suspended account gets no Spark", async () => {
