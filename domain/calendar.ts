@@ -45,7 +45,8 @@ export function isSupportedTimeZone(timeZone: string): boolean {
 function getWallClock(instant: Date, timeZone: string): { date: LocalDate; time: LocalTime } {
   const parts = getFormatter(timeZone).formatToParts(instant);
   const { year, month, day, hour, minute } = Object.fromEntries(parts.map((part) => [part.type, part.value]));
-  return { date: `${year}-${month}-${day}`, time: `${hour}:${minute}` };
+  // For hourCycle "h23", Hermes on Android asks ICU for the hours 1 to 24, so the first hour can arrive as "24".
+  return { date: `${year}-${month}-${day}`, time: `${hour === "24" ? "00" : hour}:${minute}` };
 }
 
 export function toLocalDate(instant: Date, timeZone: string): LocalDate {

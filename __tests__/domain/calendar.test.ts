@@ -21,6 +21,15 @@ test("toLocalTime writes the first hour of the day as 00", () => {
   expect(toLocalTime(new Date("2027-02-09T18:35Z"), "Asia/Kolkata")).toBe("00:05");
 });
 
+test("toLocalTime writes 00 where Intl reports the hour 24", () => {
+  jest.spyOn(Intl.DateTimeFormat.prototype, "formatToParts").mockReturnValueOnce([
+    { type: "hour", value: "24" },
+    { type: "minute", value: "05" },
+  ]);
+
+  expect(toLocalTime(new Date("2027-02-10T00:05Z"), "UTC")).toBe("00:05");
+});
+
 test("toInstant moves a time that daylight saving skips forward by the gap", () => {
   expect(toInstant("2027-03-28", "02:30", "Europe/Amsterdam")).toEqual(new Date("2027-03-28T01:30Z"));
 });
