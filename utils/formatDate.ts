@@ -3,9 +3,20 @@ import { parseISO } from "date-fns/parseISO";
 import { countDaysBetween, DAYS_PER_WEEK } from "@/domain/calendar";
 import type { LocalDate, LocalTime } from "@/types/common";
 
+// Hermes constructs a native formatter on each call of toLocaleDateString, which is too slow for list rows.
+const formattersByKey = new Map<string, Intl.DateTimeFormat>();
+
+/** The formatter and its inputs both use UTC, so the device's time zone cannot shift a date or a time. */
+function getFormatter(locale: string | undefined, options: Intl.DateTimeFormatOptions): Intl.DateTimeFormat {
+  const key = JSON.stringify([locale, options]);
+  const formatter =
+    formattersByKey.get(key) ?? new Intl.DateTimeFormat(locale, { ...options, timeZone: "UTC" });
+  formattersByKey.set(key, formatter);
+  return formatter;
+}
+
 export function formatDate(date: LocalDate, options: Intl.DateTimeFormatOptions): string {
-  // The date and the formatter both use UTC, so the device's time zone cannot shift the day.
-  return parseISO(`${date}T00:00Z`).toLocaleDateString("en-US", { ...options, timeZone: "UTC" });
+  return getFormatter("en-US", options).format(parseISO(`${date}T00:00Z`));
 }
 
 /** "Today", "Yesterday", "Thursday" within a week, then "Jan 19" or "Dec 2, 2026". */
@@ -20,9 +31,7 @@ export function formatRelativeDate(date: LocalDate, today: LocalDate): string {
 
 /** "7:52 PM" or "19:52", by the device's locale. */
 export function formatTime(time: LocalTime): string {
-  return parseISO(`1970-01-01T${time}Z`).toLocaleTimeString(undefined, {
-    hour: "numeric",
-    minute: "2-digit",
-    timeZone: "UTC",
-  });
+  return getFormatter(undefined, { hour: "numeric", minute: "2-digit" }).format(
+    parseISO(`1970-01-01T${time}Z`),
+  );
 }

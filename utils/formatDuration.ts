@@ -1,12 +1,15 @@
 import { minutesInHour, secondsInMinute } from "date-fns/constants";
 
+// Hermes constructs a native formatter on each call of toLocaleString.
+const countFormatter = new Intl.NumberFormat("en-US");
+
 export function toWholeMinutes(durationSec: number): number {
   return Math.floor(durationSec / secondsInMinute);
 }
 
 /** "4,318" */
 export function formatCount(count: number): string {
-  return count.toLocaleString("en-US");
+  return countFormatter.format(count);
 }
 
 /** "1 minute" or "31 minutes" */
