@@ -1,8 +1,8 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
-import { useSharedValue } from "react-native-reanimated";
 import Svg, { Circle } from "react-native-svg";
+import { createStore } from "zustand";
 
 import { colors, spacing } from "@/constants/designTokens";
 import { clampBpm, getDialFraction, rotateDial } from "@/domain/metronome/tempo";
@@ -19,7 +19,8 @@ export function TempoDial({ bpm, size, onChange, children }: TempoDialProps) {
   const fraction = getDialFraction(bpm);
   const circumference = 2 * Math.PI * radius;
   const ringProps = { cx: center, cy: center, r: radius, strokeWidth: STROKE_WIDTH, fill: "none" };
-  const drag = useSharedValue({ exactBpm: bpm, angle: 0 });
+  // Not a shared value: on a phone, a read on the JavaScript thread can miss the write just before it.
+  const [drag] = useState(() => createStore(() => ({ exactBpm: bpm, angle: 0 })));
 
   function getAngle({ x, y }: { x: number; y: number }): number {
     return Math.atan2(y - center, x - center);
@@ -28,11 +29,11 @@ export function TempoDial({ bpm, size, onChange, children }: TempoDialProps) {
   const panGesture = Gesture.Pan()
     .runOnJS(true)
     .minDistance(spacing.xxs)
-    .onBegin((event) => drag.set({ exactBpm: bpm, angle: getAngle(event) }))
+    .onBegin((event) => drag.setState({ exactBpm: bpm, angle: getAngle(event) }))
     .onUpdate((event) => {
       const angle = getAngle(event);
-      const exactBpm = rotateDial(drag.get().exactBpm, angle - drag.get().angle);
-      drag.set({ exactBpm, angle });
+      const exactBpm = rotateDial(drag.getState().exactBpm, angle - drag.getState().angle);
+      drag.setState({ exactBpm, angle });
       onChange(clampBpm(exactBpm));
     });
 
@@ -59,7 +60,10 @@ export function TempoDial({ bpm, size, onChange, children }: TempoDialProps) {
           </View>
         </View>
       </GestureDetector>
-      <View collapsable={false} style={styles.gestureExclusion} />
+      {/* On Android, a transparent view shields the gesture beneath it only if it has a gesture of its own. */}
+      <GestureDetector gesture={Gesture.Tap()} touchAction="pan-y">
+        <View collapsable={false} style={styles.gestureExclusion} />
+      </GestureDetector>
       <View style={styles.content}>{children}</View>
     </View>
   );
