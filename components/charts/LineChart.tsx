@@ -58,7 +58,8 @@ export function LineChart({
   return (
     <View
       accessible
-      role="slider"
+      // iOS derives no adjustable trait from role="slider", and without it VoiceOver cannot step.
+      accessibilityRole="adjustable"
       aria-label={label}
       aria-valuetext={valueText}
       accessibilityActions={ACCESSIBILITY_ACTIONS}

@@ -53,7 +53,8 @@ export function SeekBar({ player }: { player: Player }) {
       <GestureDetector gesture={Gesture.Race(dragGesture, tapGesture)} touchAction="pan-y">
         <View
           accessible
-          role="slider"
+          // iOS derives no adjustable trait from role="slider", and without it VoiceOver cannot seek.
+          accessibilityRole="adjustable"
           aria-label="Position"
           aria-valuemin={0}
           aria-valuemax={durationSec}

@@ -70,7 +70,9 @@ test("a touch on a bar shows that day's minutes", async () => {
 test("a screen reader cannot step the monthly line past today", async () => {
   await renderScreen(<ProfileScreen />);
 
-  fireEvent(screen.getByRole("slider"), "accessibilityAction", { nativeEvent: { actionName: "increment" } });
+  fireEvent(screen.getByRole("adjustable"), "accessibilityAction", {
+    nativeEvent: { actionName: "increment" },
+  });
 
   expect(screen.getByText("Wed, Mar 10 · 0 minutes")).toBeOnTheScreen();
 });
@@ -82,7 +84,9 @@ describe("with a first session in November", () => {
   });
 
   test("the month chart shows totals from before the cached sessions", () => {
-    expect(screen.getByRole("slider", { name: "Daily minutes in November 2026" })).toHaveAccessibilityValue({
+    expect(
+      screen.getByRole("adjustable", { name: "Daily minutes in November 2026" }),
+    ).toHaveAccessibilityValue({
       text: "42 minutes",
     });
   });

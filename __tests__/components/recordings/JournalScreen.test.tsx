@@ -59,7 +59,9 @@ test("a screen reader seeks in steps of 5 seconds", async () => {
   const { recording } = await renderJournal([createRecording()]);
   await pressControl("Play First read");
 
-  fireEvent(screen.getByRole("slider"), "accessibilityAction", { nativeEvent: { actionName: "increment" } });
+  fireEvent(screen.getByRole("adjustable"), "accessibilityAction", {
+    nativeEvent: { actionName: "increment" },
+  });
 
   expect(recording.players[0].positionSec).toBe(5);
 });
