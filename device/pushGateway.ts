@@ -60,7 +60,8 @@ async function replaceReminders(reminders: Reminder[]): Promise<void> {
   await createReminderChannel();
   for (const { scheduledAt, title, body, path } of reminders) {
     await Notifications.scheduleNotificationAsync({
-      content: { title, body, data: { path } },
+      // Without `sound`, iOS delivers the reminder with neither a sound nor a vibration.
+      content: { title, body, sound: true, data: { path } },
       trigger: {
         type: Notifications.SchedulableTriggerInputTypes.DATE,
         date: scheduledAt,

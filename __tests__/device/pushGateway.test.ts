@@ -63,6 +63,14 @@ test("overlapping calls of scheduleReminders leave only the last call's reminder
   expect(scheduledTimes).toEqual([2, 3]);
 });
 
+test("a reminder plays the default sound", async () => {
+  await createPushGateway().scheduleReminders([createReminder(1)]);
+
+  expect(native.scheduleNotificationAsync).toHaveBeenLastCalledWith(
+    expect.objectContaining({ content: expect.objectContaining({ sound: true }) }),
+  );
+});
+
 test("onOpen reports the notification that launched the app", () => {
   expect(listOpenedPaths("/threads/maya_robin")).toEqual(["/threads/maya_robin"]);
 });
