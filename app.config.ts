@@ -1,4 +1,5 @@
 import type { ExpoConfig } from "expo/config";
+import { AndroidConfig, withAndroidManifest } from "expo/config-plugins";
 
 const APPLICATION_ID = "app.sostenuto";
 const BACKGROUND_COLOR = "#000000";
@@ -54,4 +55,13 @@ const config: ExpoConfig = {
   ],
 };
 
-export default config;
+/** An upload holds a whole video, about 75 MB, and a copy of up to 32 MB of it in Android's Java heap. */
+function withLargeHeap(appConfig: ExpoConfig): ExpoConfig {
+  return withAndroidManifest(appConfig, (manifestConfig) => {
+    const application = AndroidConfig.Manifest.getMainApplicationOrThrow(manifestConfig.modResults);
+    application.$["android:largeHeap"] = "true";
+    return manifestConfig;
+  });
+}
+
+export default withLargeHeap(config);

@@ -60,3 +60,7 @@ test.each(["SYSTEM_ALERT_WINDOW", "READ_EXTERNAL_STORAGE", "WRITE_EXTERNAL_STORA
     expect(listAndroidPermissions()).not.toContain(`android.permission.${name}`);
   },
 );
+
+test("Android gives the app a large heap for video uploads", () => {
+  expect(android.manifest.manifest.application[0].$["android:largeHeap"]).toBe("true");
+});

@@ -11,7 +11,7 @@ export interface RecordingFiles {
   /** Null for a file that does not exist. */
   findUri(uid: string, fileName: string): Promise<string | null>;
   readBlob(uri: string): Promise<Blob>;
-  /** Frees the memory of a Blob from `readBlob`, which is unusable afterwards. */
+  /** Closes a Blob from `readBlob`. If an upload has sliced it, its memory stays until the next garbage collection. */
   releaseBlob(blob: Blob): void;
   deleteFile(uid: string, fileName: string): Promise<void>;
   deleteUserFiles(uid: string): Promise<void>;
@@ -40,7 +40,7 @@ export const recordingFiles: RecordingFiles = {
     return file.exists ? file.uri : null;
   },
 
-  // React Native's Blob has this method. The garbage collector cannot see the native memory, so it would run late.
+  // Only React Native's Blob has this method.
   releaseBlob(blob) {
     if ("close" in blob && typeof blob.close === "function") blob.close();
   },
