@@ -1,11 +1,14 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useEffect, useRef } from "react";
 import { StyleSheet, View } from "react-native";
-import Animated, { useAnimatedProps, useDerivedValue, withTiming } from "react-native-reanimated";
+import Animated, { useAnimatedProps, useSharedValue, withTiming } from "react-native-reanimated";
 import Svg, { Circle } from "react-native-svg";
 
 import { colors, motion, tones, type Tone } from "@/constants/designTokens";
 
 const AnimatedCircle = Animated.createAnimatedComponent(Circle);
+
+/** In points along the ring. Animating a timer's step of each second would redraw the SVG on most frames of a run. */
+const MIN_ANIMATED_STEP_LENGTH = 4;
 
 type ProgressRingProps = {
   /** From 0 to 1; other values are clamped. */
@@ -32,7 +35,17 @@ export function ProgressRing({
   const circumference = 2 * Math.PI * radius;
   const circleProps = { cx: center, cy: center, r: radius, strokeWidth, fill: "none" };
 
-  const animatedFraction = useDerivedValue(() => withTiming(fraction, { duration: motion.ringMs }));
+  const animatedFraction = useSharedValue(fraction);
+  const previousFractionRef = useRef(fraction);
+
+  useEffect(() => {
+    const stepLength = Math.abs(fraction - previousFractionRef.current) * circumference;
+    previousFractionRef.current = fraction;
+    animatedFraction.set(
+      stepLength < MIN_ANIMATED_STEP_LENGTH ? fraction : withTiming(fraction, { duration: motion.ringMs }),
+    );
+  }, [animatedFraction, circumference, fraction]);
+
   const arcProps = useAnimatedProps(() => ({
     strokeDashoffset: circumference * (1 - animatedFraction.get()),
     // An arc of length 0 would still draw its round cap as a dot.
