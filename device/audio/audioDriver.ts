@@ -11,7 +11,7 @@ export interface MicrophoneBuffer {
 export interface LoopPlayerOptions {
   track: LoopTrack;
   lockScreenTitle: string;
-  /** Called when the system stops the sound: a call, unplugged headphones, the lock screen's pause button. */
+  /** Called when the system stops the sound: a call, the lock screen's pause button or, on iOS, unplugged headphones. */
   onInterrupt: () => void;
 }
 
