@@ -6,6 +6,9 @@ import { listBuddyEntries } from "@/domain/buddies";
 import { type BuddyList, type BuddyRelation, EMPTY_BUDDY_LIST } from "@/types/buddy";
 import type { Profile } from "@/types/profile";
 
+// Hermes constructs a native collator on each call of localeCompare.
+const nameCollator = new Intl.Collator();
+
 function useBuddyList(): BuddyList {
   return useStore(useStores().social.buddyList) ?? EMPTY_BUDDY_LIST;
 }
@@ -22,7 +25,7 @@ export function useBuddyProfiles(): Profile[] {
     () =>
       listBuddyEntries(buddyList, "buddy")
         .map(({ profile }) => profile)
-        .sort((first, second) => first.displayName.localeCompare(second.displayName)),
+        .sort((first, second) => nameCollator.compare(first.displayName, second.displayName)),
     [buddyList],
   );
 }
