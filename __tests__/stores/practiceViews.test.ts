@@ -88,3 +88,11 @@ test("a profile that has not arrived does not start onboarding", async () => {
 
   expect(practiceLog.loadStatus.getState()).toBe("loading");
 });
+
+test("a stored timeZone that Intl rejects under every alias reads as UTC", async () => {
+  const practiceLog = await createPracticeLog({});
+
+  await practiceLog.updateSettings({ timeZone: "Mars/Olympus_Mons" });
+
+  expect(practiceLog.settings.getState().timeZone).toBe("UTC");
+});

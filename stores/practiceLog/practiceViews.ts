@@ -2,6 +2,8 @@ import { applyWrites } from "@/domain/overlay";
 import { addPieceTotals } from "@/domain/pieceTotals";
 import { sumSecondsByDate } from "@/domain/practiceSummary";
 import { createTotalsArchive, extendTotalsArchive, type PracticeTotals } from "@/domain/practiceTotals";
+import { resolveTimeZone } from "@/domain/timeZones";
+import type { Settings } from "@/types/settings";
 import { EMPTY_USER_STATS } from "@/types/userStats";
 
 import { createDerivedStore } from "@/stores/readonlyStore";
@@ -13,6 +15,12 @@ const EPOCH_DATE = "1970-01-01";
 
 export type LoadStatus = "loading" | "needsOnboarding" | "ready";
 
+/** Another phone may have stored a `timeZone` that this phone's Intl rejects, and every date would then throw. */
+function resolveSettingsTimeZone(settings: Settings): Settings {
+  const timeZone = resolveTimeZone(settings.timeZone) ?? "UTC";
+  return timeZone === settings.timeZone ? settings : { ...settings, timeZone };
+}
+
 /** What screens show: the cached server state overlaid with the sync queue. Each view is a store. */
 export function createPracticeViews(cache: ServerCache, syncQueue: SyncQueue) {
   function getPendingWrites() {
@@ -23,12 +31,12 @@ export function createPracticeViews(cache: ServerCache, syncQueue: SyncQueue) {
 
   const stats = createDerivedStore([cache.stats], () => cache.stats.getState() ?? EMPTY_USER_STATS);
 
-  const settings = createDerivedStore(
-    [cache.settings, syncQueue],
-    () =>
+  const settings = createDerivedStore([cache.settings, syncQueue], () => {
+    const storedSettings =
       getPendingWrites().find((write) => write.collection === "settings")?.record ??
-      cache.settings.getState(),
-  );
+      cache.settings.getState();
+    return storedSettings && resolveSettingsTimeZone(storedSettings);
+  });
 
   // On a new day the two caches move their start date one after the other, so the later of the two applies.
   const earlierTotals = createDerivedStore([cache.dailyTotals, cache.sessionWindow], () => {
