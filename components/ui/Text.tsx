@@ -1,4 +1,4 @@
-import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from "react-native";
+import { Platform, Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from "react-native";
 
 import { MAX_FONT_SCALE, textVariants, tones, type TextVariant, type Tone } from "@/constants/designTokens";
 
@@ -19,6 +19,7 @@ export function Text({ variant = "body", tone = "default", align, isFlexible, st
         styles.text,
         textVariants[variant],
         { color: tones[tone], textAlign: align },
+        props.adjustsFontSizeToFit && Platform.OS === "ios" && styles.naturalLineHeight,
         isFlexible && styles.flexible,
         style,
       ]}
@@ -29,5 +30,7 @@ export function Text({ variant = "body", tone = "default", align, isFlexible, st
 const styles = StyleSheet.create({
   // Without flexShrink, long text overflows a Row instead of wrapping.
   text: { flexShrink: 1 },
+  // iOS does not scale a lineHeight with the font, so in a frame that rounding has left shorter, the text shrinks to 4 points.
+  naturalLineHeight: { lineHeight: undefined },
   flexible: { flex: 1 },
 });
