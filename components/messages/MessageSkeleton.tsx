@@ -12,7 +12,7 @@ const BUBBLES = [
 
 export function MessageSkeleton() {
   return (
-    <Column role="progressbar" aria-label="Loading" gap="md" justify="end" isFlexible>
+    <Column accessible role="progressbar" aria-label="Loading" gap="md" justify="end" isFlexible>
       {BUBBLES.map(({ width, justify }) => (
         <Row key={width} justify={justify}>
           <Skeleton width={width} height={controlSizes.touchTarget} radius="bubble" />
