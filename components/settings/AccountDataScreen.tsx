@@ -63,11 +63,11 @@ export function AccountDataScreen() {
       )}
 
       <Section title="Export my data">
-        <Card variant="featured" gap="xs">
+        <Card variant="featured" gap="sm">
           <Column gap="xs">
             <Text variant="cardTitle">Your practice is yours</Text>
             <Text variant="supporting" tone="muted">
-              Save a copy or send it to another app. Recordings are listed without their audio and video.
+              Save a copy or send it to another app. Audio and video files aren’t included.
             </Text>
           </Column>
           <ListRow
@@ -80,7 +80,7 @@ export function AccountDataScreen() {
           <ListRow
             icon={FileBraces}
             title="Everything"
-            subtitle="Practice, profile, posts and messages"
+            subtitle="All your records"
             trailing={renderExportButton("json", "Export everything as JSON")}
           />
         </Card>
