@@ -34,13 +34,13 @@ async function signInAnna(deleteAccount: () => Promise<null>) {
   return { ...services, authStore, deletion: stores.accountDeletion, revokeAccess };
 }
 
-const succeed = async () => null;
-const timeOut = () => Promise.reject(new AppError("timeout", "no response"));
+const acceptRequest = async () => null;
+const rejectWithTimeout = () => Promise.reject(new AppError("timeout", "no response"));
 
 beforeEach(() => jest.useFakeTimers());
 
 test("deletion removes every storage entry of that user only", async () => {
-  const { deletion, device } = await signInAnna(succeed);
+  const { deletion, device } = await signInAnna(acceptRequest);
 
   await deletion.deleteAccount();
   await flushPromises();
@@ -49,7 +49,7 @@ test("deletion removes every storage entry of that user only", async () => {
 });
 
 test("deletion removes the user's recordings and export", async () => {
-  const { deletion, device } = await signInAnna(succeed);
+  const { deletion, device } = await signInAnna(acceptRequest);
 
   await deletion.deleteAccount();
   await flushPromises();
@@ -59,7 +59,7 @@ test("deletion removes the user's recordings and export", async () => {
 });
 
 test("a failed request keeps the user signed in", async () => {
-  const { deletion, authStore } = await signInAnna(timeOut);
+  const { deletion, authStore } = await signInAnna(rejectWithTimeout);
 
   await expect(deletion.deleteAccount()).rejects.toMatchObject({ reason: "timeout" });
   await flushPromises();
@@ -68,7 +68,7 @@ test("a failed request keeps the user signed in", async () => {
 });
 
 test("after a lost response, the loss of access clears the phone", async () => {
-  const { deletion, device, revokeAccess } = await signInAnna(timeOut);
+  const { deletion, device, revokeAccess } = await signInAnna(rejectWithTimeout);
   await expect(deletion.deleteAccount()).rejects.toMatchObject({ reason: "timeout" });
 
   await revokeAccess();
@@ -77,7 +77,7 @@ test("after a lost response, the loss of access clears the phone", async () => {
 });
 
 test("a suspension keeps the unsynced practice", async () => {
-  const { api, device, revokeAccess } = await signInAnna(succeed);
+  const { api, device, revokeAccess } = await signInAnna(acceptRequest);
 
   await revokeAccess();
   await api.auth.signOut();

@@ -6,7 +6,7 @@ import { renderScreen } from "@/__tests__/support/app/renderScreen";
 import { AccountDataScreen } from "@/components/settings/AccountDataScreen";
 import { AppError } from "@/types/appError";
 
-const timeOut = () => Promise.reject(new AppError("timeout", "no response"));
+const rejectWithTimeout = () => Promise.reject(new AppError("timeout", "no response"));
 
 test.each([
   ["Export sessions as CSV", "csv", "text/csv"],
@@ -26,7 +26,7 @@ test.each([
 });
 
 test("a failed export is shown", async () => {
-  await renderScreen(<AccountDataScreen />, { api: { accountData: { fetchExport: timeOut } } });
+  await renderScreen(<AccountDataScreen />, { api: { accountData: { fetchExport: rejectWithTimeout } } });
 
   await pressControl("button", "Export sessions as CSV");
 
@@ -65,7 +65,7 @@ test("declining the confirmation deletes nothing", async () => {
 });
 
 test("a failed deletion is shown", async () => {
-  await renderScreen(<AccountDataScreen />, { api: { accountData: { deleteAccount: timeOut } } });
+  await renderScreen(<AccountDataScreen />, { api: { accountData: { deleteAccount: rejectWithTimeout } } });
   await pressControl("button", "Delete my account");
 
   await pressControl("button", "Delete forever");

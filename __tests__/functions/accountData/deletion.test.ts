@@ -18,7 +18,7 @@ import { purgeAccount, purgeDeletedAccounts } from "@/functions/accountData/purg
 
 const POPULATION_TIMEOUT_MS = 240_000;
 
-async function signIn(email: string): Promise<string> {
+async function signInByEmail(email: string): Promise<string> {
   const { api, firebase } = createTestClient();
   await api.auth.requestSignInCode(email);
   await api.auth.signInWithCode(email, await readSignInCode(email));
@@ -49,7 +49,7 @@ describe("before the purge", () => {
 
     await deleteAccount(admin, uid);
 
-    await expect(signIn(email)).rejects.toMatchObject({ reason: "accountInactive" });
+    await expect(signInByEmail(email)).rejects.toMatchObject({ reason: "accountInactive" });
   });
 
   test("a buddy no longer reads the user's posts", async () => {
@@ -66,7 +66,7 @@ describe("before the purge", () => {
 
 describe("the purge job", () => {
   /** Deletes an account so far in the past that the job at `purgeTime` meets no account of another test. */
-  async function deleteInThePast(deletionDate: string) {
+  async function seedDeletedAccount(deletionDate: string) {
     const user = await seedTestUser();
     await deleteAccount(createDependenciesAt(new Date(deletionDate)), user.uid);
     return { ...user, purgeTime: new Date(Date.parse(deletionDate) + PURGE_DELAY_MS) };
@@ -75,7 +75,7 @@ describe("the purge job", () => {
   const failingAuth = { deleteUsers: () => Promise.reject(new Error("unavailable")) };
 
   test("waits for PURGE_DELAY_MS", async () => {
-    const { uid, purgeTime } = await deleteInThePast("2020-04-01");
+    const { uid, purgeTime } = await seedDeletedAccount("2020-04-01");
 
     await purgeDeletedAccounts(admin, new Date(purgeTime.getTime() - 1));
 
@@ -83,7 +83,7 @@ describe("the purge job", () => {
   });
 
   test("resumes after a failure", async () => {
-    const { uid, email, purgeTime } = await deleteInThePast("2020-03-01");
+    const { uid, email, purgeTime } = await seedDeletedAccount("2020-03-01");
     await expect(purgeDeletedAccounts({ ...admin, auth: failingAuth }, purgeTime)).rejects.toThrow(
       "unavailable",
     );
@@ -94,7 +94,7 @@ describe("the purge job", () => {
   });
 
   test("keeps the account document until every step has succeeded", async () => {
-    const { uid } = await deleteInThePast("2020-05-01");
+    const { uid } = await seedDeletedAccount("2020-05-01");
 
     await expect(purgeAccount({ ...admin, auth: failingAuth }, uid)).rejects.toThrow("unavailable");
 
@@ -102,9 +102,9 @@ describe("the purge job", () => {
   });
 
   test("leaves alone an account that took the email during the purge", async () => {
-    const { uid, email, purgeTime } = await deleteInThePast("2020-02-01");
+    const { uid, email, purgeTime } = await seedDeletedAccount("2020-02-01");
     await admin.auth.deleteUser(uid);
-    const newUid = await signIn(email);
+    const newUid = await signInByEmail(email);
 
     await purgeDeletedAccounts(admin, purgeTime);
 
@@ -209,6 +209,6 @@ describe("after the purge of an account with records in every collection", () =>
   });
 
   test("the same email creates an account with a new uid", async () => {
-    expect(await signIn(account.user.email)).not.toBe(account.user.uid);
+    expect(await signInByEmail(account.user.email)).not.toBe(account.user.uid);
   });
 });
