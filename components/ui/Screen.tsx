@@ -8,6 +8,7 @@ import {
 } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { FooterFade } from "@/components/ui/FooterFade";
 import { TopGlow } from "@/components/ui/TopGlow";
 import { colors, layout, spacing, type Spacing } from "@/constants/designTokens";
 
@@ -51,6 +52,7 @@ export function Screen({ header, footer, isScrollable = true, gap = "md", childr
                 style={styles.footer}
                 onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
               >
+                <FooterFade color={colors.background} />
                 {footer}
               </View>
             </KeyboardStickyView>
@@ -61,7 +63,12 @@ export function Screen({ header, footer, isScrollable = true, gap = "md", childr
           <View style={[styles.fill, { paddingTop: insets.top, paddingBottom: bottomInset }]}>
             <View style={styles.header}>{header}</View>
             <View style={[contentStyle, styles.fill]}>{children}</View>
-            {footer ? <View style={styles.footer}>{footer}</View> : null}
+            {footer ? (
+              <View style={styles.footer}>
+                <FooterFade color={colors.background} />
+                {footer}
+              </View>
+            ) : null}
           </View>
         </KeyboardAvoidingView>
       )}

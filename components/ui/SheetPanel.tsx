@@ -7,6 +7,7 @@ import Animated, { Easing, useAnimatedStyle, useSharedValue, withTiming } from "
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { scheduleOnRN } from "react-native-worklets";
 
+import { FooterFade } from "@/components/ui/FooterFade";
 import { IconButton } from "@/components/ui/IconButton";
 import { Row } from "@/components/ui/Row";
 import { SheetScrollView } from "@/components/ui/SheetScrollView";
@@ -90,7 +91,7 @@ export function SheetPanel({
             <View style={styles.grabber} />
             {title ? (
               <Row gap="sm" style={styles.titleRow}>
-                <Text role="heading" variant="cardTitle" numberOfLines={2} isFlexible>
+                <Text role="heading" variant="cardTitle" numberOfLines={2} isFlexible style={styles.title}>
                   {title}
                 </Text>
                 <IconButton icon={X} label="Close" tone="muted" onPress={onClose} />
@@ -103,7 +104,12 @@ export function SheetPanel({
         ) : (
           <View style={[styles.content, styles.fill]}>{children}</View>
         )}
-        {footer ? <View style={styles.content}>{footer}</View> : null}
+        {footer ? (
+          <View style={styles.content}>
+            <FooterFade color={colors.sheet} />
+            {footer}
+          </View>
+        ) : null}
       </Animated.View>
     </KeyboardAvoidingView>
   );
@@ -133,10 +139,11 @@ const styles = StyleSheet.create({
     backgroundColor: colors.border,
   },
   titleRow: { paddingLeft: layout.screenPadding, paddingRight: spacing.xs, paddingVertical: spacing.xs },
+  title: { paddingVertical: spacing.sm },
   content: {
     gap: spacing.md,
     paddingHorizontal: layout.screenPadding,
     paddingTop: spacing.xs,
-    paddingBottom: spacing.md,
+    paddingBottom: spacing.lg,
   },
 });
