@@ -138,6 +138,7 @@ export const textVariants = {
   tab: { fontSize: 11, lineHeight: 14, fontWeight: "600" },
 
   timer: { ...tabular, fontSize: 68, lineHeight: 78, fontWeight: "300" },
+  timerSmall: { ...tabular, fontSize: 54, lineHeight: 62, fontWeight: "300" },
   statLarge: { ...tabular, fontSize: 30, lineHeight: 36, fontWeight: "600" },
   stat: { ...tabular, fontSize: 21, lineHeight: 26, fontWeight: "600" },
   numeral: { ...tabular, fontSize: 17, lineHeight: 22, fontWeight: "600" },

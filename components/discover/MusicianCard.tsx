@@ -9,6 +9,7 @@ import { Column } from "@/components/ui/Column";
 import { Icon } from "@/components/ui/Icon";
 import { Row } from "@/components/ui/Row";
 import { Text } from "@/components/ui/Text";
+import { useIsNarrow } from "@/components/ui/useIsNarrow";
 import { selectFeaturedPiece } from "@/domain/discover";
 import { useBuddyRelation } from "@/hooks/buddies/useBuddies";
 import type { BuddyRelation } from "@/types/buddy";
@@ -25,6 +26,7 @@ type MusicianCardProps = { musician: ListedMusician; searchText: string };
 
 export function MusicianCard({ musician: { profile, pieces }, searchText }: MusicianCardProps) {
   const relation = useBuddyRelation(profile.id);
+  const isNarrow = useIsNarrow();
   const piece = selectFeaturedPiece(pieces, searchText);
   const details = joinDetails(formatInstruments(profile.instruments), LEVEL_LABELS[profile.level]);
 
@@ -47,8 +49,13 @@ export function MusicianCard({ musician: { profile, pieces }, searchText }: Musi
           <Text variant="caption" tone="muted" numberOfLines={2}>
             {details}
           </Text>
+          {isNarrow && relation !== null && (
+            <Text variant="captionStrong" tone="accent">
+              {RELATION_LABELS[relation]}
+            </Text>
+          )}
         </Column>
-        {relation === null ? (
+        {relation === null || isNarrow ? (
           <Icon icon={ChevronRight} size="sm" tone="muted" />
         ) : (
           <Chip label={RELATION_LABELS[relation]} isSelected={relation === "buddy"} />

@@ -13,12 +13,15 @@ import { MAX_BPM, MIN_BPM } from "@/types/metronome";
 import { TempoDial } from "./TempoDial";
 
 const MAX_DIAL_SIZE = 280;
+/** Below this size, "300" and "Prestissimo" at their regular sizes touch the ring. */
+const SMALL_DIAL_SIZE = 210;
 
 type TempoControlProps = { bpm: number; onChange: (bpm: number) => void };
 
 export function TempoControl({ bpm, onChange }: TempoControlProps) {
   const sideWidth = layout.screenPadding + controlSizes.touchTarget + spacing.xs;
   const dialSize = Math.min(useWindowDimensions().width - 2 * sideWidth, MAX_DIAL_SIZE);
+  const isSmallDial = dialSize < SMALL_DIAL_SIZE;
 
   return (
     <Row justify="between">
@@ -33,10 +36,15 @@ export function TempoControl({ bpm, onChange }: TempoControlProps) {
           <Text variant="label" tone="muted">
             BPM
           </Text>
-          <Text variant="timer" allowFontScaling={false}>
+          <Text variant={isSmallDial ? "timerSmall" : "timer"} allowFontScaling={false}>
             {bpm}
           </Text>
-          <Text variant="cardTitle" tone="accent" numberOfLines={1} adjustsFontSizeToFit>
+          <Text
+            variant={isSmallDial ? "pieceName" : "cardTitle"}
+            tone="accent"
+            numberOfLines={1}
+            adjustsFontSizeToFit
+          >
             {getTempoName(bpm)}
           </Text>
         </Column>

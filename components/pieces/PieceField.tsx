@@ -8,6 +8,7 @@ import { Icon } from "@/components/ui/Icon";
 import { IconDisc } from "@/components/ui/IconDisc";
 import { Row } from "@/components/ui/Row";
 import { Text } from "@/components/ui/Text";
+import { useIsNarrow } from "@/components/ui/useIsNarrow";
 import { usePiece } from "@/hooks/usePracticeLog";
 import { formatPieceDetails } from "@/utils/formatPiece";
 
@@ -19,6 +20,7 @@ type PieceFieldProps = { value: string | null; onChange: (pieceId: string | null
 export function PieceField({ value, onChange }: PieceFieldProps) {
   const piece = usePiece(value);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const isNarrow = useIsNarrow();
 
   return (
     <>
@@ -30,10 +32,10 @@ export function PieceField({ value, onChange }: PieceFieldProps) {
         <Row gap="md">
           <IconDisc icon={Music} />
           <Column isFlexible>
-            <Text variant="cardTitle" numberOfLines={2}>
+            <Text variant={isNarrow ? "pieceName" : "cardTitle"} numberOfLines={2}>
               {piece?.title ?? "Choose a piece"}
             </Text>
-            <Text variant="supporting" tone="muted" numberOfLines={2}>
+            <Text variant={isNarrow ? "caption" : "supporting"} tone="muted" numberOfLines={2}>
               {piece ? formatPieceDetails(piece) : "Optional"}
             </Text>
           </Column>

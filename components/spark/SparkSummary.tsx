@@ -5,18 +5,20 @@ import { Column } from "@/components/ui/Column";
 import { Icon } from "@/components/ui/Icon";
 import { Row } from "@/components/ui/Row";
 import { Text } from "@/components/ui/Text";
+import { useIsNarrow } from "@/components/ui/useIsNarrow";
 import type { Spark } from "@/types/spark";
 import { joinDetails, SPARK_TYPE_LABELS } from "@/utils/labels";
 
 export function SparkSummary({ spark }: { spark: Spark }) {
   const isDone = spark.status === "done";
+  const isNarrow = useIsNarrow();
 
   return (
     <Column gap="xs">
       <Row gap="sm">
         <Icon icon={isDone ? CircleCheck : Sparkles} size="sm" />
         <Text variant="label" tone="accent" isFlexible>
-          {joinDetails("Daily Spark", isDone ? "Done" : SPARK_TYPE_LABELS[spark.type])}
+          {joinDetails(isNarrow ? "Spark" : "Daily Spark", isDone ? "Done" : SPARK_TYPE_LABELS[spark.type])}
         </Text>
         {!isDone && (
           <Text variant="caption" tone="muted">

@@ -1,13 +1,11 @@
 import type { LucideIcon } from "lucide-react-native";
-import { StyleSheet, useWindowDimensions } from "react-native";
+import { StyleSheet } from "react-native";
 
 import { Card } from "@/components/ui/Card";
 import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
+import { useIsNarrow } from "@/components/ui/useIsNarrow";
 import { radii } from "@/constants/designTokens";
-
-/** Below this window width, "Metronome" at 12 points does not fit a row of four tiles. */
-const NARROW_WINDOW_WIDTH = 360;
 
 type ActionTileProps = {
   icon: LucideIcon;
@@ -28,7 +26,7 @@ export function ActionTile({
   isSelected,
   "aria-label": ariaLabel = label,
 }: ActionTileProps) {
-  const { width } = useWindowDimensions();
+  const isNarrow = useIsNarrow();
 
   return (
     <Card
@@ -43,7 +41,7 @@ export function ActionTile({
     >
       <Icon icon={icon} tone={isSelected === false ? "muted" : "accent"} />
       <Text
-        variant={width < NARROW_WINDOW_WIDTH ? "tab" : "captionStrong"}
+        variant={isNarrow ? "tab" : "captionStrong"}
         tone={isActive ? "accent" : "default"}
         numberOfLines={1}
         adjustsFontSizeToFit

@@ -3,14 +3,23 @@ import { StyleSheet } from "react-native";
 
 import { Row } from "@/components/ui/Row";
 import { Text } from "@/components/ui/Text";
+import { useIsNarrow } from "@/components/ui/useIsNarrow";
 import { controlSizes, spacing } from "@/constants/designTokens";
 
 type TabHeaderProps = { title: string; actions?: ReactNode };
 
 export function TabHeader({ title, actions }: TabHeaderProps) {
+  const isNarrow = useIsNarrow();
+
   return (
     <Row gap="md" paddingVertical="xs" style={styles.header}>
-      <Text role="heading" variant="title" numberOfLines={2} isFlexible style={styles.title}>
+      <Text
+        role="heading"
+        variant={isNarrow ? "subtitle" : "title"}
+        numberOfLines={2}
+        isFlexible
+        style={styles.title}
+      >
         {title}
       </Text>
       <Row gap="sm">{actions}</Row>
