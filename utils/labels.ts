@@ -30,6 +30,9 @@ export function formatInstruments(instrumentIds: readonly InstrumentId[], separa
   return instrumentIds.map((id) => INSTRUMENTS[id].name).join(separator);
 }
 
+/** Stands in for the piece title of a session or a recording that has no piece. */
+export const NO_PIECE_TITLE = "Free practice";
+
 /** "Bach · Polishing", without the details that are absent. */
 export function joinDetails(...details: (string | null | undefined | false)[]): string {
   return details.filter(Boolean).join(" · ");

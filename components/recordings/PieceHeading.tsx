@@ -3,6 +3,7 @@ import { Row } from "@/components/ui/Row";
 import { Text } from "@/components/ui/Text";
 import type { PieceComparison } from "@/domain/recordings";
 import { usePiece } from "@/hooks/usePracticeLog";
+import { NO_PIECE_TITLE } from "@/utils/labels";
 
 type PieceHeadingProps = {
   pieceId: string | null;
@@ -11,7 +12,7 @@ type PieceHeadingProps = {
 };
 
 export function PieceHeading({ pieceId, comparison, onCompare }: PieceHeadingProps) {
-  const title = usePiece(pieceId)?.title ?? "Just playing";
+  const title = usePiece(pieceId)?.title ?? NO_PIECE_TITLE;
 
   return (
     <Row gap="md" paddingVertical={comparison ? "none" : "sm"}>

@@ -9,12 +9,12 @@ import { useToday } from "@/hooks/useToday";
 import type { Session } from "@/types/session";
 import { formatRelativeDate } from "@/utils/formatDate";
 import { formatDuration } from "@/utils/formatDuration";
-import { joinDetails } from "@/utils/labels";
+import { joinDetails, NO_PIECE_TITLE } from "@/utils/labels";
 
 type SessionOptionProps = { session: Session; isSelected: boolean; onPress: () => void };
 
 function SessionOption({ session, ...optionProps }: SessionOptionProps) {
-  const title = usePiece(session.pieceId)?.title ?? "Practice";
+  const title = usePiece(session.pieceId)?.title ?? NO_PIECE_TITLE;
   const date = formatRelativeDate(session.localDate, useToday());
   return (
     <PieceOption

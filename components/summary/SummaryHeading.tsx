@@ -8,7 +8,7 @@ import { sumDurationSec } from "@/domain/practiceSummary";
 import { usePieces } from "@/hooks/usePracticeLog";
 import type { Session } from "@/types/session";
 import { formatDuration, formatQuantity, toWholeMinutes } from "@/utils/formatDuration";
-import { joinDetails } from "@/utils/labels";
+import { joinDetails, NO_PIECE_TITLE } from "@/utils/labels";
 
 export function SummaryHeading({ sessions }: { sessions: Session[] }) {
   const pieces = usePieces();
@@ -25,7 +25,7 @@ export function SummaryHeading({ sessions }: { sessions: Session[] }) {
       {sessions.map(({ id, pieceId, durationSec }) => (
         <Text key={id} variant="supporting" tone="muted" align="center">
           {joinDetails(
-            pieces.find((piece) => piece.id === pieceId)?.title ?? "Free practice",
+            pieces.find((piece) => piece.id === pieceId)?.title ?? NO_PIECE_TITLE,
             sessions.length > 1 && formatDuration(durationSec),
           )}
         </Text>

@@ -20,7 +20,7 @@ const HOURS_DIGIT_SCALE = 0.78;
 /** The part of the safe area that everything around the ring takes. */
 const RESERVED_SPACE = {
   normal: { width: 96, height: 460 },
-  fullScreen: { width: 44, height: 330 },
+  fullScreen: { width: 56, height: 330 },
 };
 
 function getStatusLabel(isPaused: boolean, elapsedSec: number, isTargetReached: boolean): string {

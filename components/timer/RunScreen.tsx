@@ -12,11 +12,13 @@ import { IconButton } from "@/components/ui/IconButton";
 import { Row } from "@/components/ui/Row";
 import { Screen } from "@/components/ui/Screen";
 import { Text } from "@/components/ui/Text";
+import { spacing } from "@/constants/designTokens";
 import { useFullScreen } from "@/hooks/timer/useFullScreen";
 import { useKeepScreenAwake } from "@/hooks/timer/useKeepScreenAwake";
 import { useTimerSetup } from "@/hooks/timer/useTimer";
 import { usePiece } from "@/hooks/usePracticeLog";
 import type { TimerRun } from "@/types/timer";
+import { NO_PIECE_TITLE } from "@/utils/labels";
 
 import { RunClock } from "./RunClock";
 import { RunControls } from "./RunControls";
@@ -28,7 +30,7 @@ export function RunScreen({ run }: { run: TimerRun }) {
   useKeepScreenAwake(!run.paused);
 
   const header = (
-    <Row gap="md" paddingVertical="sm">
+    <Row gap="md" paddingVertical="xs" style={styles.header}>
       <Column isFlexible>
         <RoomChip />
       </Column>
@@ -43,10 +45,10 @@ export function RunScreen({ run }: { run: TimerRun }) {
 
   return (
     <Screen header={header}>
-      <Column gap="lg" justify="around" style={styles.content}>
+      <Column gap="sm" justify="around" style={styles.content}>
         <Column gap="xxs">
           <Text role="heading" variant="subtitle" align="center" numberOfLines={2}>
-            {piece?.title ?? "Free practice"}
+            {piece?.title ?? NO_PIECE_TITLE}
           </Text>
           {goal !== null && (
             <Text tone="muted" align="center">
@@ -70,5 +72,6 @@ export function RunScreen({ run }: { run: TimerRun }) {
 }
 
 const styles = StyleSheet.create({
+  header: { marginTop: spacing.xs },
   content: { flexGrow: 1 },
 });
