@@ -50,6 +50,7 @@ export function MusicianScreen({ uid }: { uid: string }) {
       return (
         <EmptyState
           icon={UserX}
+          title="Not available"
           message="This profile isn’t available."
           action={{ label: "Discover musicians", onPress: () => router.dismissTo("/discover") }}
         />

@@ -11,7 +11,7 @@ export function NotFoundScreen() {
         icon={Compass}
         title="Nothing here"
         message="That link doesn’t lead anywhere in Sostenuto."
-        action={{ label: "Go home", onPress: () => router.replace("/") }}
+        action={{ label: "Go to Home", onPress: () => router.replace("/") }}
       />
     </Screen>
   );

@@ -59,10 +59,14 @@ export function PieceDetails({ piece }: { piece: PieceWithStats }) {
         pieceId={piece.id}
         header={<PieceOverview piece={piece} />}
         emptyState={
-          <EmptyState icon={Music} message="Your time and notes for this piece will gather here." />
+          <EmptyState
+            icon={Music}
+            title="No sessions yet"
+            message="Your time and notes for this piece will gather here."
+          />
         }
       />
-      <ActionSheet isOpen={openSheet === "menu"} onClose={closeSheet} actions={actions} />
+      <ActionSheet isOpen={openSheet === "menu"} onClose={closeSheet} title={piece.title} actions={actions} />
       <PieceFormSheet isOpen={openSheet === "form"} onClose={closeSheet} piece={piece} />
     </Screen>
   );

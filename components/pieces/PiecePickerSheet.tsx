@@ -98,9 +98,17 @@ export function PiecePickerSheet({
         )}
         emptyState={
           isSearching ? (
-            <EmptyState icon={Search} message="None of your pieces match. You can add it as a new one." />
+            <EmptyState
+              icon={Search}
+              title="No pieces found"
+              message="None of your pieces match. You can add it as a new one."
+            />
           ) : (
-            <EmptyState icon={Music} message="Add what you’re working on to see your time on each piece." />
+            <EmptyState
+              icon={Music}
+              title="Your repertoire starts here"
+              message="Add what you’re working on to see your time on each piece."
+            />
           )
         }
       />

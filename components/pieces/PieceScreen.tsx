@@ -16,6 +16,7 @@ export function PieceScreen({ pieceId }: { pieceId: string }) {
     <Screen header={<StackHeader />}>
       <EmptyState
         icon={Library}
+        title="Piece not found"
         message="This piece is no longer in your list."
         action={{ label: "See your pieces", onPress: () => router.dismissTo("/pieces") }}
       />

@@ -64,6 +64,7 @@ export function PiecesScreen() {
           pieces.length > 0 ? (
             <EmptyState
               icon={Search}
+              title="No pieces found"
               message="None of your pieces match."
               action={{ label: "Show all pieces", onPress: clearQuery }}
             />

@@ -28,7 +28,7 @@ export function AvatarCameraSheet({ isOpen, hasPermission, onClose, onConfirm }:
       ) : (
         <PermissionDeniedState
           icon={CameraOff}
-          title="Camera access is off"
+          title="A photo needs the camera"
           message="Allow the camera in Settings to take a profile photo, or choose one from your library."
           onOpenSettings={() => {
             onClose();

@@ -19,8 +19,9 @@ export function RefusedWritesScreen() {
       {refusedWrites.length === 0 ? (
         <EmptyState
           icon={CloudCheck}
+          title="All clear"
           message="Nothing needs your attention."
-          action={{ label: "Back to Home", onPress: () => router.dismissTo("/") }}
+          action={{ label: "Go to Home", onPress: () => router.dismissTo("/") }}
         />
       ) : (
         <Text tone="muted">
