@@ -3,9 +3,10 @@ import { StyleSheet } from "react-native";
 
 import { ConnectionBanner } from "@/components/sync/ConnectionBanner";
 import { Button } from "@/components/ui/Button";
+import { Column } from "@/components/ui/Column";
+import { FieldMessage } from "@/components/ui/FieldMessage";
 import { FormTextField } from "@/components/ui/FormTextField";
 import { Screen } from "@/components/ui/Screen";
-import { Section } from "@/components/ui/Section";
 import { SegmentedControl } from "@/components/ui/SegmentedControl";
 import { StackHeader } from "@/components/ui/StackHeader";
 import { Text } from "@/components/ui/Text";
@@ -52,17 +53,16 @@ export function WinComposerScreen({ sessionId }: { sessionId: string | null }) {
         control={control}
         name="visibility"
         render={({ field }) => (
-          <Section title="Share with">
+          <Column gap="sm">
+            <Text variant="supportingStrong">Share with</Text>
             <SegmentedControl
               label="Share with"
               options={VISIBILITY_OPTIONS}
               value={field.value}
               onChange={field.onChange}
             />
-            <Text variant="supporting" tone="muted">
-              {VISIBILITY_DESCRIPTIONS[field.value]}
-            </Text>
-          </Section>
+            <FieldMessage hint={VISIBILITY_DESCRIPTIONS[field.value]} />
+          </Column>
         )}
       />
     </Screen>

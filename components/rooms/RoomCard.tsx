@@ -14,7 +14,7 @@ import { isRoomFull, listRoomInstruments } from "@/domain/rooms";
 import { useHiddenUserIds, useIsOnline } from "@/hooks/useConnection";
 import type { RoomSummary } from "@/types/room";
 import { formatOccupancy } from "@/utils/formatRoom";
-import { formatInstruments } from "@/utils/labels";
+import { formatInstruments, joinDetails } from "@/utils/labels";
 
 const MAX_AVATAR_COUNT = 4;
 
@@ -36,7 +36,7 @@ export function RoomCard({ room, isJoined, isJoining, onEnter }: RoomCardProps) 
           {isJoined && <LiveDot />}
           {room.visibility === "buddies" && <Icon icon={Lock} size="sm" tone="muted" label="Buddies only" />}
           <Text variant="supporting" tone="muted">
-            {formatOccupancy(room)}
+            {joinDetails(isRoomFull(room) && "Full", formatOccupancy(room))}
           </Text>
         </Row>
         {room.topic !== null && (

@@ -64,5 +64,10 @@ export function RoomSubheader({ room, isReadOnly }: { room: Room; isReadOnly: bo
 
 const styles = StyleSheet.create({
   // The left padding mirrors the button, which keeps the text centered.
-  row: { paddingLeft: controlSizes.touchTarget, marginTop: -spacing.xs, marginBottom: -spacing.sm },
+  row: {
+    paddingLeft: controlSizes.touchTarget - spacing.sm,
+    marginRight: -spacing.sm,
+    marginTop: -spacing.xs,
+    marginBottom: -spacing.sm,
+  },
 });

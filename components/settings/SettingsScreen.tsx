@@ -99,7 +99,7 @@ export function SettingsScreen() {
         <ListRow
           icon={Database}
           title="Your data"
-          subtitle="Export it or delete your account"
+          subtitle="Export a copy, or delete your account"
           onPress={() => router.push("/settings/data")}
         />
       </SettingsGroup>

@@ -4,6 +4,7 @@ import SearchX from "lucide-react-native/icons/search-x";
 import { useState } from "react";
 
 import { EmptyState } from "@/components/ui/EmptyState";
+import { Icon } from "@/components/ui/Icon";
 import { List } from "@/components/ui/List";
 import { ListRow } from "@/components/ui/ListRow";
 import { SearchField } from "@/components/ui/SearchField";
@@ -33,7 +34,7 @@ export function TimeZonePicker({ value, onSelect }: TimeZonePickerProps) {
         subtitle={description}
         subtitleLineCount={1}
         value={formatTime(toLocalTime(now, timeZone))}
-        icon={isSelected ? Check : undefined}
+        trailing={isSelected && <Icon icon={Check} />}
         aria-label={`${city}, ${description}${isSelected ? ", selected" : ""}`}
         hasChevron={false}
         onPress={() => onSelect(timeZone)}
@@ -53,7 +54,8 @@ export function TimeZonePicker({ value, onSelect }: TimeZonePickerProps) {
         emptyState={
           <EmptyState
             icon={SearchX}
-            message="Nothing matches that. Try your country or a larger city nearby."
+            title="No time zones found"
+            message="Try your country or a larger city nearby."
           />
         }
         onRetry={() => setQuery("")}

@@ -13,10 +13,12 @@ import { formatDuration, toWholeMinutes } from "@/utils/formatDuration";
 /** Indexed by the number of days since the session's date. */
 const DAY_LABELS = ["min today", "min yesterday"];
 
-/** "45 min" or "6 h 51": both units together do not fit a tile. */
+/** "45 min" or "6 h 05": both units together do not fit a tile. */
 function formatTileDuration(durationSec: number): string {
   const text = formatDuration(durationSec);
-  return durationSec < secondsInHour ? text : text.replace(" min", "");
+  return durationSec < secondsInHour
+    ? text
+    : text.replace(/(\d+) min$/, (_match, minutes: string) => minutes.padStart(2, "0"));
 }
 
 export function SummaryStats({ session }: { session: Session }) {

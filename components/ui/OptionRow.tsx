@@ -1,4 +1,5 @@
 import Check from "lucide-react-native/icons/check";
+import Circle from "lucide-react-native/icons/circle";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -44,7 +45,10 @@ export function OptionRow({
             </Text>
           ) : null}
         </View>
-        <View style={styles.check}>{isSelected && <Icon icon={Check} />}</View>
+        <View style={styles.check}>
+          {isSelected && <Icon icon={Check} />}
+          {!isSelected && role === "checkbox" && <Icon icon={Circle} tone="faint" />}
+        </View>
       </Row>
     </Card>
   );
