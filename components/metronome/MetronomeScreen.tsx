@@ -28,8 +28,8 @@ const SUBDIVISION_OPTIONS = [
 ];
 
 const FAILURE_MESSAGES = {
-  playback: "Couldn't play the click. A call may be using the speaker, or your phone's storage may be full.",
-  storage: "Couldn't save these settings for next time. Your phone's storage may be full.",
+  playback: "Couldn’t play the click. A call may be using the speaker, or your phone’s storage may be full.",
+  storage: "Couldn’t save these settings for next time. Your phone’s storage may be full.",
 };
 
 export function MetronomeScreen() {

@@ -53,7 +53,7 @@ export function TunerScreen() {
         return (
           <EmptyState
             icon={MicOff}
-            title="Couldn't use the microphone"
+            title="Couldn’t use the microphone"
             message="A call or another app may be using it."
             action={{ label: "Try again", onPress: listen }}
           />
@@ -62,8 +62,8 @@ export function TunerScreen() {
         return (
           <EmptyState
             icon={VolumeX}
-            title="Couldn't play the drone"
-            message="A call may be using the speaker, or your phone's storage may be full."
+            title="Couldn’t play the drone"
+            message="A call may be using the speaker, or your phone’s storage may be full."
             action={{ label: "Back to the tuner", onPress: listen }}
           />
         );

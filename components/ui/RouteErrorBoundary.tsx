@@ -14,7 +14,7 @@ export function RouteErrorBoundary({ retry }: ErrorBoundaryProps) {
       <EmptyState
         icon={CircleAlert}
         title="Something went wrong"
-        message="This screen couldn't open. Your saved practice is safe."
+        message="This screen couldn’t open. Your saved practice is safe."
         action={{ label: "Try again", onPress: () => void retry() }}
       />
     </View>

@@ -57,5 +57,5 @@ test("a click that cannot play is explained", async () => {
 
   await pressButton("Start");
 
-  expect(screen.getByText(/^Couldn't play the click/)).toBeOnTheScreen();
+  expect(screen.getByText(/^Couldn’t play the click/)).toBeOnTheScreen();
 });

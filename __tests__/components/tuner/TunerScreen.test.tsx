@@ -73,5 +73,5 @@ test("a drone that cannot play is explained", async () => {
 
   await pressControl("button", "Play a drone");
 
-  expect(screen.getByText("Couldn't play the drone")).toBeOnTheScreen();
+  expect(screen.getByText("Couldn’t play the drone")).toBeOnTheScreen();
 });

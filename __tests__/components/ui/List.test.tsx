@@ -37,7 +37,7 @@ test.each([
   ["later", ["Scales"]],
 ])("a failed %s page can be retried", (_page, items) => {
   const onRetry = jest.fn();
-  renderList({ items, errorMessage: "Couldn't load", onRetry });
+  renderList({ items, errorMessage: "Couldn’t load", onRetry });
 
   fireEvent.press(screen.getByRole("button", { name: "Try again" }));
 
@@ -45,7 +45,7 @@ test.each([
 });
 
 test("a failed later page keeps the loaded rows", () => {
-  renderList({ items: ["Scales"], errorMessage: "Couldn't load" });
+  renderList({ items: ["Scales"], errorMessage: "Couldn’t load" });
 
   expect(screen.getByText("Scales")).toBeOnTheScreen();
 });
@@ -61,7 +61,7 @@ test("reaching the last row requests the next page", () => {
 
 test("an error suspends paging", () => {
   const onLoadMore = jest.fn();
-  renderList({ items: ["Scales"], errorMessage: "Couldn't load", onLoadMore });
+  renderList({ items: ["Scales"], errorMessage: "Couldn’t load", onLoadMore });
 
   fireEvent(screen.getByText("Scales"), "endReached");
 
