@@ -8,6 +8,14 @@ import type { Observer } from "@/types/observer";
 
 import { loadPersistedStore, type PersistedStore } from "./persistedStore";
 
+interface RetryTimer {
+  /** Counts a failure and schedules the retry with backoff. It has no effect after sign-out. */
+  scheduleRetry(): void;
+  cancelRetry(): void;
+  /** Call it after a success, so that the next failure gets the shortest delay. */
+  resetBackoff(): void;
+}
+
 /** The resources of one sign-in. Whatever is loaded or started through it ends at sign-out. */
 export interface UserScope {
   services: Services;
@@ -22,12 +30,35 @@ export interface UserScope {
     subscribe: (observer: Observer<Value>) => Unsubscribe,
     observer: Partial<Observer<Value>>,
   ): void;
+  createRetryTimer(retry: () => void): RetryTimer;
   onDispose(cleanUp: () => unknown): void;
+  /** True from the start of `dispose`. */
+  isDisposed(): boolean;
   dispose(): Promise<void>;
 }
 
 export function createUserScope(services: Services, uid: string): UserScope {
   const cleanUps: (() => unknown)[] = [];
+  let isDisposed = false;
+
+  function createRetryTimer(retry: () => void): RetryTimer {
+    let failureCount = 0;
+    let timeoutId: ReturnType<typeof setTimeout> | undefined;
+    const cancelRetry = () => clearTimeout(timeoutId);
+    cleanUps.push(cancelRetry);
+
+    return {
+      scheduleRetry() {
+        cancelRetry();
+        failureCount += 1;
+        if (!isDisposed) timeoutId = setTimeout(retry, getRetryDelayMs(failureCount));
+      },
+      cancelRetry,
+      resetBackoff() {
+        failureCount = 0;
+      },
+    };
+  }
 
   return {
     services,
@@ -45,21 +76,18 @@ export function createUserScope(services: Services, uid: string): UserScope {
     },
 
     keepSubscribed(subscribe, observer) {
-      let failureCount = 0;
-      let retryTimeoutId: ReturnType<typeof setTimeout> | undefined;
+      const retryTimer = createRetryTimer(openSubscription);
       let unsubscribe: Unsubscribe | undefined;
 
       function openSubscription(): void {
         unsubscribe?.();
         unsubscribe = subscribe({
           onValue(value) {
-            failureCount = 0;
+            retryTimer.resetBackoff();
             observer.onValue?.(value);
           },
           onError(error) {
-            failureCount += 1;
-            clearTimeout(retryTimeoutId);
-            retryTimeoutId = setTimeout(openSubscription, getRetryDelayMs(failureCount));
+            retryTimer.scheduleRetry();
             observer.onError?.(error);
           },
           onDisconnect: observer.onDisconnect,
@@ -67,15 +95,15 @@ export function createUserScope(services: Services, uid: string): UserScope {
       }
 
       openSubscription();
-      cleanUps.push(() => {
-        clearTimeout(retryTimeoutId);
-        unsubscribe?.();
-      });
+      cleanUps.push(() => unsubscribe?.());
     },
 
+    createRetryTimer,
     onDispose: (cleanUp) => void cleanUps.push(cleanUp),
+    isDisposed: () => isDisposed,
 
     async dispose() {
+      isDisposed = true;
       // In reverse order, so that a feature stops before the stores that it was built on.
       for (const cleanUp of cleanUps.splice(0).reverse()) await cleanUp();
     },

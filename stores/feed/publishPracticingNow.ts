@@ -1,4 +1,3 @@
-import { getRetryDelayMs } from "@/domain/backoff";
 import { getElapsedSec } from "@/domain/timer";
 import { createSerialExecutor } from "@/stores/serialExecutor";
 import type { StoreContext } from "@/stores/storeContext";
@@ -14,6 +13,8 @@ export function publishPracticingNow({
   connection,
   practiceLog,
   timer,
+  createRetryTimer,
+  isDisposed,
   onDispose,
 }: StoreContext & { timer: TimerStore }): () => Promise<void> {
   // Requests run one at a time, so the server ends with the latest state.
@@ -21,15 +22,13 @@ export function publishPracticingNow({
   // It starts as null, so a phone without a run does not withdraw the run of the user's other phone.
   // Undefined means unknown: a failed request may have reached the server.
   let publishedRun: TimerRun | null | undefined = null;
-  let failureCount = 0;
-  let retryTimeoutId: ReturnType<typeof setTimeout> | undefined;
-  let isDisposed = false;
+  const retryTimer = createRetryTimer(schedulePublish);
 
   async function publishLatestRun(): Promise<void> {
     const { run: timerRun, setup } = timer.getState();
     const run = practiceLog.settings.getState()?.sharesActivity ? timerRun : null;
-    if (isDisposed || run === publishedRun || !connection.getState().isOnline) return;
-    clearTimeout(retryTimeoutId);
+    if (isDisposed() || run === publishedRun || !connection.getState().isOnline) return;
+    retryTimer.cancelRetry();
     try {
       await api.feed.updatePracticingNow(
         run && {
@@ -40,12 +39,11 @@ export function publishPracticingNow({
         },
       );
       publishedRun = run;
-      failureCount = 0;
+      retryTimer.resetBackoff();
     } catch {
       // The timer does not depend on this request, so every failure is retried without a message.
       publishedRun = undefined;
-      failureCount += 1;
-      if (!isDisposed) retryTimeoutId = setTimeout(schedulePublish, getRetryDelayMs(failureCount));
+      retryTimer.scheduleRetry();
     }
   }
 
@@ -55,10 +53,6 @@ export function publishPracticingNow({
 
   for (const source of [timer, connection, practiceLog.settings])
     onDispose(source.subscribe(schedulePublish));
-  onDispose(() => {
-    isDisposed = true;
-    clearTimeout(retryTimeoutId);
-  });
   schedulePublish();
 
   return () =>

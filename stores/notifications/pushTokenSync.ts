@@ -5,13 +5,12 @@ import type { NotificationPermission } from "@/types/notification";
 
 /** Registers the device's token with the server while the permission is granted. It never shows the prompt. */
 export function startPushTokenSync(
-  { services, connection, onDispose }: StoreContext,
+  { services, connection, isDisposed, onDispose }: StoreContext,
   permission: ReadonlyStore<NotificationPermission>,
 ) {
   const { api, device } = services;
   const runSerially = createSerialExecutor();
   let registeredToken: string | null = null;
-  let isDisposed = false;
 
   function isServerReachable(): boolean {
     const { isOnline, account } = connection.getState();
@@ -21,7 +20,7 @@ export function startPushTokenSync(
   async function registerToken(): Promise<void> {
     if (permission.getState() !== "granted" || !isServerReachable()) return;
     const token = await device.pushGateway.register();
-    if (token === null || token === registeredToken || isDisposed) return;
+    if (token === null || token === registeredToken || isDisposed()) return;
     await runSerially(async () => {
       if (token === registeredToken) return;
       await api.pushTokens.registerToken(token);
@@ -54,7 +53,6 @@ export function startPushTokenSync(
   }
 
   onDispose(() => {
-    isDisposed = true;
     // Not awaited: on Android it waits for the network.
     device.pushGateway
       .unregister()

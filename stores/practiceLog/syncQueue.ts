@@ -1,9 +1,7 @@
 import { z } from "zod";
 
-import { getRetryDelayMs } from "@/domain/backoff";
 import { type ErrorReason, getErrorReason } from "@/types/appError";
 import { type PendingWrite, pendingWriteSchema } from "@/types/pendingWrite";
-
 import type { ConnectionState } from "@/stores/connectionStore";
 import type { ReadonlyStore } from "@/stores/readonlyStore";
 import type { UserScope } from "@/stores/userScope";
@@ -31,19 +29,17 @@ function omitWritesToDocument(writes: PendingWrite[], { collection, id }: Pendin
 
 /** `onAcknowledged` runs for each write that the server accepts, before that write leaves the queue. */
 export async function createSyncQueue(
-  { services, uid, loadStore, onDispose }: UserScope,
+  { services, uid, loadStore, createRetryTimer, isDisposed, onDispose }: UserScope,
   connection: ReadonlyStore<ConnectionState>,
   onAcknowledged: (write: PendingWrite) => Promise<void>,
 ): Promise<SyncQueue> {
   const store = await loadStore("syncQueue", syncQueueStateSchema, { pendingWrites: [], refusedWrites: [] });
   let isFlushing = false;
-  let isDisposed = false;
-  let failureCount = 0;
-  let retryTimeoutId: ReturnType<typeof setTimeout> | undefined;
+  const retryTimer = createRetryTimer(() => void flushQueue());
 
   function getNextWrite(): PendingWrite | undefined {
     const { isOnline, isAccountInactive } = connection.getState();
-    return isOnline && !isAccountInactive && !isDisposed ? store.getState().pendingWrites[0] : undefined;
+    return isOnline && !isAccountInactive && !isDisposed() ? store.getState().pendingWrites[0] : undefined;
   }
 
   function dequeueWrite(write: PendingWrite, { isRefused }: { isRefused: boolean }): Promise<void> {
@@ -71,26 +67,21 @@ export async function createSyncQueue(
   async function flushQueue(): Promise<void> {
     if (isFlushing) return;
     isFlushing = true;
-    clearTimeout(retryTimeoutId);
+    retryTimer.cancelRetry();
     try {
       for (let write = getNextWrite(); write !== undefined; write = getNextWrite()) {
         await replayWrite(write);
-        failureCount = 0;
+        retryTimer.resetBackoff();
       }
     } catch {
       // The write is still the first in the queue, so the retry loses nothing.
-      failureCount += 1;
-      if (!isDisposed) retryTimeoutId = setTimeout(() => void flushQueue(), getRetryDelayMs(failureCount));
+      retryTimer.scheduleRetry();
     } finally {
       isFlushing = false;
     }
   }
 
   onDispose(connection.subscribe(() => void flushQueue()));
-  onDispose(() => {
-    isDisposed = true;
-    clearTimeout(retryTimeoutId);
-  });
   void flushQueue();
 
   return {

@@ -15,11 +15,10 @@ interface QueueState {
 
 /** Sends the local files to the server one at a time, with backoff. The SDK cannot resume after a restart. */
 export function createUploadQueue(context: UploadContext) {
-  const { connection, practiceLog, localFiles, onDispose } = context;
+  const { connection, practiceLog, localFiles, isDisposed, onDispose } = context;
   const store = createStore<QueueState>(() => ({ activeFileId: null, progress: 0, failureCounts: {} }));
   let activeUpload: { file: LocalFile; controller: AbortController } | null = null;
   let retryTimeoutId: ReturnType<typeof setTimeout> | undefined;
-  let isDisposed = false;
 
   const getFailureCount = (file: LocalFile) => store.getState().failureCounts[file.id] ?? 0;
 
@@ -31,7 +30,7 @@ export function createUploadQueue(context: UploadContext) {
   /** An uploaded file stays for offline playback until its recording is deleted or leaves the cache. */
   function findNextFile(): LocalFile | undefined {
     const { isOnline, isAccountInactive } = connection.getState();
-    if (!isOnline || isAccountInactive || isDisposed) return undefined;
+    if (!isOnline || isAccountInactive || isDisposed()) return undefined;
     const cachedIds = new Set(practiceLog.recordings.getState().map(({ id }) => id));
     // The fewest failures first, so that one file that keeps failing does not block the others.
     return localFiles
@@ -100,7 +99,6 @@ export function createUploadQueue(context: UploadContext) {
   onDispose(localFiles.subscribe(advanceQueue));
   onDispose(practiceLog.recordings.subscribe(advanceQueue));
   onDispose(() => {
-    isDisposed = true;
     clearTimeout(retryTimeoutId);
     activeUpload?.controller.abort();
   });

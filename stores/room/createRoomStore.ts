@@ -12,7 +12,7 @@ import { type Room, type RoomInput, type RoomReference, storedRoomStateSchema } 
 import { attachToRoom } from "./attachToRoom";
 
 /** The listener and the presence write fail with these once the server has taken the user out of the room. */
-const SEAT_LOST_REASONS: ErrorReason[] = ["permissionDenied", "notFound"];
+const MEMBERSHIP_LOST_REASONS: ErrorReason[] = ["permissionDenied", "notFound"];
 /** A rejoin that fails with any other reason is retried. */
 const EXIT_REASONS: ErrorReason[] = [
   "roomClosed",
@@ -49,7 +49,7 @@ export interface RoomStore extends ReadonlyStore<RoomState> {
 }
 
 export async function createRoomStore(context: StoreContext & { timer: TimerStore }): Promise<RoomStore> {
-  const { services, connection, loadStore, onDispose } = context;
+  const { services, connection, loadStore, isDisposed, onDispose } = context;
   const { api, device } = services;
   const stored = await loadStore("room", storedRoomStateSchema, {
     joinedRoom: null,
@@ -61,9 +61,8 @@ export async function createRoomStore(context: StoreContext & { timer: TimerStor
   let detach: Unsubscribe | null = null;
   let retryTimeoutId: ReturnType<typeof setTimeout> | undefined;
   let failureCount = 0;
-  let isSeatLost = false;
+  let isMembershipLost = false;
   let isForeground = true;
-  let isDisposed = false;
 
   function stopFollowing(): void {
     detach?.();
@@ -73,13 +72,13 @@ export async function createRoomStore(context: StoreContext & { timer: TimerStor
 
   function resetLiveState(exit: RoomExit | null = null): void {
     stopFollowing();
-    isSeatLost = false;
+    isMembershipLost = false;
     live.setState({ room: null, hasError: false, exit });
   }
 
   function scheduleRetry(): void {
     stopFollowing();
-    if (isDisposed) return;
+    if (isDisposed()) return;
     failureCount += 1;
     retryTimeoutId = setTimeout(syncMembership, getRetryDelayMs(failureCount));
     live.setState({ hasError: true });
@@ -91,20 +90,20 @@ export async function createRoomStore(context: StoreContext & { timer: TimerStor
   }
 
   function handleRoomError(error: unknown): void {
-    if (!SEAT_LOST_REASONS.includes(getErrorReason(error))) return scheduleRetry();
+    if (!MEMBERSHIP_LOST_REASONS.includes(getErrorReason(error))) return scheduleRetry();
     resetLiveState();
-    isSeatLost = true;
+    isMembershipLost = true;
     // A refusal directly after a rejoin waits, so that the two cannot alternate in a tight loop.
     if (failureCount > 0) return scheduleRetry();
     failureCount = 1;
     void syncMembership();
   }
 
-  /** The refusal of the rejoin is how the phone learns why the seat was lost. */
+  /** The refusal of the rejoin is how the phone learns why the membership ended. */
   async function rejoinRoom(room: RoomReference): Promise<void> {
     try {
       await api.rooms.rejoinRoom(room.id);
-      isSeatLost = false;
+      isMembershipLost = false;
     } catch (error) {
       const reason = getErrorReason(error);
       if (!EXIT_REASONS.includes(reason)) throw error;
@@ -115,20 +114,20 @@ export async function createRoomStore(context: StoreContext & { timer: TimerStor
   }
 
   async function sendPendingRequests(): Promise<void> {
-    if (isDisposed || !connection.getState().isOnline) return;
+    if (isDisposed() || !connection.getState().isOnline) return;
     const { joinedRoom, pendingLeaveRoomId } = stored.getState();
     if (pendingLeaveRoomId !== null) {
       await api.rooms.leaveRoom(pendingLeaveRoomId);
       await stored.update((state) => ({ ...state, pendingLeaveRoomId: null }));
     }
     // In the background no heartbeat would follow the rejoin.
-    if (joinedRoom !== null && isSeatLost && isForeground) await rejoinRoom(joinedRoom);
+    if (joinedRoom !== null && isMembershipLost && isForeground) await rejoinRoom(joinedRoom);
   }
 
   function followJoinedRoom(): void {
     const { joinedRoom } = stored.getState();
     if (joinedRoom === null || detach !== null) return;
-    if (isDisposed || isSeatLost || !connection.getState().isOnline) return;
+    if (isDisposed() || isMembershipLost || !connection.getState().isOnline) return;
     detach = attachToRoom(context, joinedRoom.id, { onRoom: handleRoom, onError: handleRoomError });
   }
 
@@ -137,7 +136,7 @@ export async function createRoomStore(context: StoreContext & { timer: TimerStor
     return runSerially(() => sendPendingRequests().then(followJoinedRoom, scheduleRetry));
   }
 
-  /** `request` resolves to the user's room afterwards. The server frees any previous seat in the same request. */
+  /** `request` resolves to the user's room afterwards. The server ends any previous membership in the same request. */
   function changeMembership(request: () => Promise<RoomReference | null>): Promise<void> {
     return runSerially(async () => {
       const joinedRoom = await request();
@@ -160,10 +159,7 @@ export async function createRoomStore(context: StoreContext & { timer: TimerStor
       if (isForeground) void syncMembership();
     }),
   );
-  onDispose(() => {
-    isDisposed = true;
-    stopFollowing();
-  });
+  onDispose(stopFollowing);
   void syncMembership();
 
   return {

@@ -1,6 +1,5 @@
 import { z } from "zod";
 
-import { getRetryDelayMs } from "@/domain/backoff";
 import { createSerialExecutor } from "@/stores/serialExecutor";
 import type { StoreContext } from "@/stores/storeContext";
 import type { LocalDate } from "@/types/common";
@@ -32,19 +31,19 @@ export async function createSparkStore({
   connection,
   practiceLog,
   loadStore,
+  createRetryTimer,
+  isDisposed,
   onDispose,
 }: StoreContext) {
   const { sparks: sparksApi } = services.api;
   const store = await loadStore("cache/spark", z.array(sparkEntrySchema), []);
   // A status that reached the server after a swap would apply to the replacement, so requests run in order.
   const runSerially = createSerialExecutor();
-  let isDisposed = false;
-  let failureCount = 0;
-  let retryTimeoutId: ReturnType<typeof setTimeout> | undefined;
+  const retryTimer = createRetryTimer(() => void flushEntries());
 
   async function sendPendingEntries(): Promise<void> {
     for (const entry of store.getState().filter(({ isPending }) => isPending)) {
-      if (isDisposed || !connection.getState().isOnline) return;
+      if (isDisposed() || !connection.getState().isOnline) return;
       const spark = await sparksApi.saveSpark(uid, entry.spark);
       // A newer change may have replaced the entry during the request.
       await store.update((entries) =>
@@ -56,12 +55,10 @@ export async function createSparkStore({
   async function flushEntries(): Promise<void> {
     try {
       await runSerially(sendPendingEntries);
-      failureCount = 0;
+      retryTimer.resetBackoff();
     } catch {
       // The entry is still pending, so the retry loses nothing.
-      failureCount += 1;
-      clearTimeout(retryTimeoutId);
-      if (!isDisposed) retryTimeoutId = setTimeout(() => void flushEntries(), getRetryDelayMs(failureCount));
+      retryTimer.scheduleRetry();
     }
   }
 
@@ -81,10 +78,6 @@ export async function createSparkStore({
 
   onDispose(practiceLog.sessions.subscribe(completeAcceptedSparks));
   onDispose(connection.subscribe(() => void flushEntries()));
-  onDispose(() => {
-    isDisposed = true;
-    clearTimeout(retryTimeoutId);
-  });
   completeAcceptedSparks();
   void flushEntries();
 

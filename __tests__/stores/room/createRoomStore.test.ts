@@ -12,7 +12,7 @@ async function joinTestRoom(pieces = []) {
   const { room, timer } = await createTestStores(services);
   await room.joinRoom(TEST_ROOM_ID);
 
-  async function revokeSeat(): Promise<void> {
+  async function revokeMembership(): Promise<void> {
     failListener("room", "permissionDenied");
     await flushPromises();
   }
@@ -23,7 +23,7 @@ async function joinTestRoom(pieces = []) {
     room,
     timer,
     failListener,
-    revokeSeat,
+    revokeMembership,
     getPublishedStatus: () => rooms.updatePresence.mock.lastCall[1],
   };
 }
@@ -83,10 +83,10 @@ describe("membership", () => {
     expect(room.getState().room?.id).toBe(TEST_ROOM_ID);
   });
 
-  test("a seat lost in the background is retaken only on return", async () => {
-    const { services, rooms, room, revokeSeat } = await joinTestRoom();
+  test("a membership lost in the background is restored only on return", async () => {
+    const { services, rooms, room, revokeMembership } = await joinTestRoom();
     services.device.appState.emit(false);
-    await revokeSeat();
+    await revokeMembership();
     expect(rooms.rejoinRoom).not.toHaveBeenCalled();
 
     services.device.appState.emit(true);
@@ -98,19 +98,19 @@ describe("membership", () => {
   test.each(["roomFull", "roomClosed", "removedFromRoom"] as const)(
     "a rejoin refused with %s ends the membership",
     async (reason) => {
-      const { rooms, room, revokeSeat } = await joinTestRoom();
+      const { rooms, room, revokeMembership } = await joinTestRoom();
       rooms.rejoinRoom.mockRejectedValue(new AppError(reason, "refused"));
 
-      await revokeSeat();
+      await revokeMembership();
 
       expect(room.getState()).toMatchObject({ joinedRoom: null, exit: { reason } });
     },
   );
 
   test("a rejoin that times out is retried", async () => {
-    const { rooms, room, revokeSeat } = await joinTestRoom();
+    const { rooms, room, revokeMembership } = await joinTestRoom();
     rooms.rejoinRoom.mockRejectedValueOnce(new AppError("timeout", "timed out"));
-    await revokeSeat();
+    await revokeMembership();
 
     await jest.advanceTimersByTimeAsync(HEARTBEAT_INTERVAL_MS);
 
