@@ -13,6 +13,7 @@ import { StackHeader } from "@/components/ui/StackHeader";
 import { controlSizes } from "@/constants/designTokens";
 import { useMusicianSearch } from "@/hooks/discover/useMusicianSearch";
 import { useIsOnline } from "@/hooks/useConnection";
+import { usePullToRefresh } from "@/hooks/usePullToRefresh";
 import { EMPTY_SEARCH_FILTERS, type ListedMusician, type SearchFilters } from "@/types/discover";
 import { getUserMessage } from "@/utils/userMessages";
 
@@ -21,22 +22,16 @@ import { SearchFilterBar } from "./SearchFilterBar";
 
 export function DiscoverScreen() {
   const [filters, setFilters] = useState(EMPTY_SEARCH_FILTERS);
-  const [isRefreshing, setIsRefreshing] = useState(false);
   const { query, text, musicians, isLoading } = useMusicianSearch(filters);
   const listRef = useRef<FlashListRef<ListedMusician>>(null);
   const isOnline = useIsOnline();
+  const { isRefreshing, startRefresh } = usePullToRefresh(query.refetch);
   // Offline, the results of the previous filters would stay for good and look like matches.
   const shownMusicians = query.isPlaceholderData && !isOnline ? [] : musicians;
 
   function changeFilters(nextFilters: SearchFilters) {
     setFilters(nextFilters);
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }
-
-  async function refreshResults() {
-    setIsRefreshing(true);
-    await query.refetch();
-    setIsRefreshing(false);
   }
 
   function renderEmptyState() {
@@ -73,7 +68,7 @@ export function DiscoverScreen() {
         skeleton={<SkeletonRows bodyHeight={controlSizes.pill} />}
         errorMessage={isOnline && query.isError ? getUserMessage(query.error) : null}
         onRetry={() => void (query.isFetchNextPageError ? query.fetchNextPage() : query.refetch())}
-        onRefresh={isOnline ? () => void refreshResults() : undefined}
+        onRefresh={isOnline ? startRefresh : undefined}
         isRefreshing={isRefreshing}
         onLoadMore={query.hasNextPage ? () => void query.fetchNextPage() : undefined}
         isLoadingMore={query.isFetchingNextPage}

@@ -18,6 +18,7 @@ import { openRoom, useJoinedRoom } from "@/hooks/rooms/useRoom";
 import { useJoinRoom } from "@/hooks/rooms/useRoomActions";
 import { useRoomList } from "@/hooks/rooms/useRoomList";
 import { useIsOnline } from "@/hooks/useConnection";
+import { usePullToRefresh } from "@/hooks/usePullToRefresh";
 import type { RoomFilter } from "@/types/room";
 import { getUserMessage } from "@/utils/userMessages";
 
@@ -37,17 +38,11 @@ const EMPTY_TEXTS: Record<RoomFilter, { title: string; message: string }> = {
 export function RoomsScreen() {
   const [filter, setFilter] = useState<RoomFilter>("all");
   const [isFormOpen, setIsFormOpen] = useState(false);
-  const [isRefreshing, setIsRefreshing] = useState(false);
   const { query, rooms, isLoading } = useRoomList(filter);
   const joinedRoom = useJoinedRoom();
   const join = useJoinRoom();
   const isOnline = useIsOnline();
-
-  async function refreshRooms() {
-    setIsRefreshing(true);
-    await query.refetch();
-    setIsRefreshing(false);
-  }
+  const { isRefreshing, startRefresh } = usePullToRefresh(query.refetch);
 
   function enterRoom(roomId: string) {
     if (roomId === joinedRoom?.id) return openRoom(roomId);
@@ -111,7 +106,7 @@ export function RoomsScreen() {
         skeleton={<SkeletonRows bodyHeight={controlSizes.pill} />}
         errorMessage={isOnline && query.isError ? getUserMessage(query.error) : null}
         onRetry={() => void query.refetch()}
-        onRefresh={isOnline ? () => void refreshRooms() : undefined}
+        onRefresh={isOnline ? startRefresh : undefined}
         isRefreshing={isRefreshing}
         onLoadMore={query.hasNextPage ? () => void query.fetchNextPage() : undefined}
         isLoadingMore={query.isFetchingNextPage}

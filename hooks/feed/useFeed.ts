@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useState } from "react";
+import { useEffect, useMemo } from "react";
 import { useStore } from "zustand";
 
 import { useStores } from "@/context/StoresContext";
@@ -7,6 +7,7 @@ import { useBuddyIds, useIsBuddyListLoaded } from "@/hooks/buddies/useBuddies";
 import { useIsReported } from "@/hooks/reports/useIsReported";
 import { useIsOnline } from "@/hooks/useConnection";
 import { useSettings } from "@/hooks/usePracticeLog";
+import { usePullToRefresh } from "@/hooks/usePullToRefresh";
 import { PAGE_SIZE } from "@/types/common";
 import type { FeedItem, FeedPage } from "@/types/feed";
 import { getUserMessage } from "@/utils/userMessages";
@@ -48,7 +49,7 @@ export function useFeed() {
   const { query, refresh } = useFeedQuery();
   const items = useVisibleItems(query.data?.pages);
   const newPointer = useNewPointer(query.data?.pages[0]);
-  const [isRefreshing, setIsRefreshing] = useState(false);
+  const { isRefreshing, startRefresh } = usePullToRefresh(refresh);
 
   // Other users' posts wait behind the pill, so that the list does not move while it is being read.
   const autoLoadedAt =
@@ -64,10 +65,7 @@ export function useFeed() {
     retry: () => void (query.isFetchNextPageError ? query.fetchNextPage() : refresh()),
     hasNewPosts: isOnline && newPointer !== null && autoLoadedAt === null && !query.isFetching,
     isRefreshing: isRefreshing && isOnline,
-    refresh() {
-      setIsRefreshing(true);
-      void refresh().finally(() => setIsRefreshing(false));
-    },
+    refresh: startRefresh,
     isLoadingMore: query.isFetchingNextPage,
     loadMore:
       query.hasNextPage && !query.isFetching && isOnline ? () => void query.fetchNextPage() : undefined,

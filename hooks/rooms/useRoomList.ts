@@ -1,10 +1,10 @@
 import { useInfiniteQuery } from "@tanstack/react-query";
 import { useIsFocused } from "expo-router/react-navigation";
-import { useEffect } from "react";
 
 import { useServices } from "@/context/ServicesContext";
-import { useHiddenUserIds } from "@/hooks/useConnection";
 import { useIsReported } from "@/hooks/reports/useIsReported";
+import { useHiddenUserIds } from "@/hooks/useConnection";
+import { useSkipEmptyPages } from "@/hooks/useSkipEmptyPages";
 import type { RoomCursor, RoomFilter } from "@/types/room";
 
 import { useRoomState } from "./useRoom";
@@ -27,14 +27,9 @@ export function useRoomList(filter: RoomFilter) {
     refetchInterval: REFRESH_INTERVAL_MS,
   });
 
-  // An empty page adds no rows, so the list would never reach a new end and ask for the next one.
-  const { data, fetchNextPage } = query;
-  const isScanUnfinished = query.hasNextPage && !query.isError && data?.pages.at(-1)?.rooms.length === 0;
-  useEffect(() => {
-    if (isScanUnfinished) void fetchNextPage({ cancelRefetch: false });
-  }, [isScanUnfinished, data, fetchNextPage]);
+  const isScanUnfinished = useSkipEmptyPages(query, (page) => page.rooms.length === 0);
 
-  const otherRooms = (data?.pages ?? [])
+  const otherRooms = (query.data?.pages ?? [])
     .flatMap((page) => page.rooms)
     .filter(({ id }) => id !== ownRoom?.id && !isReported({ type: "room", id }))
     .filter(({ participants }) => !participants.some(({ id }) => hiddenUserIds.includes(id)));
