@@ -1,12 +1,9 @@
-import { zodResolver } from "@hookform/resolvers/zod";
 import { useQueryClient } from "@tanstack/react-query";
 import { useState } from "react";
-import { useForm, useWatch } from "react-hook-form";
 
 import { useServices } from "@/context/ServicesContext";
-import { countCharacters } from "@/domain/text";
 import { useAction } from "@/hooks/useAction";
-import { useDiscardGuard } from "@/hooks/useDiscardGuard";
+import { useComposerForm } from "@/hooks/useComposerForm";
 import { type CommentInput, commentInputSchema } from "@/types/comment";
 
 import { getReactionsQueryKey } from "./queryKeys";
@@ -16,12 +13,7 @@ export function useCommentForm(postId: string, onSent: () => void) {
   const queryClient = useQueryClient();
   // The id changes only after a success, so a double tap or a retry creates one comment.
   const [commentId, setCommentId] = useState(() => device.createId());
-  const { control, handleSubmit, reset } = useForm({
-    resolver: zodResolver(commentInputSchema),
-    defaultValues: { text: "" },
-  });
-  const hasText = countCharacters(useWatch({ control, name: "text" })) > 0;
-  useDiscardGuard(hasText);
+  const { control, handleSubmit, reset, hasText } = useComposerForm(commentInputSchema);
 
   const send = useAction((input: CommentInput) => api.comments.createComment({ postId, commentId }, input), {
     onSuccess() {

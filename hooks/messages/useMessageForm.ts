@@ -1,22 +1,13 @@
-import { zodResolver } from "@hookform/resolvers/zod";
-import { useForm, useWatch } from "react-hook-form";
-
 import { useStores } from "@/context/StoresContext";
 import { useToast } from "@/context/ToastContext";
-import { countCharacters } from "@/domain/text";
-import { useDiscardGuard } from "@/hooks/useDiscardGuard";
+import { useComposerForm } from "@/hooks/useComposerForm";
 import { messageInputSchema } from "@/types/message";
 import { getUserMessage } from "@/utils/userMessages";
 
 export function useMessageForm(threadId: string) {
   const { messages } = useStores();
   const showToast = useToast();
-  const { control, getValues, handleSubmit, reset } = useForm({
-    resolver: zodResolver(messageInputSchema),
-    defaultValues: { text: "" },
-  });
-  const hasText = countCharacters(useWatch({ control, name: "text" })) > 0;
-  useDiscardGuard(hasText);
+  const { control, getValues, handleSubmit, reset, hasText } = useComposerForm(messageInputSchema);
 
   const submitForm = handleSubmit(async ({ text }) => {
     // Validation is asynchronous, so the first tap of a double tap may have emptied the field by now.
