@@ -8,9 +8,11 @@ import type { Session } from "@/types/session";
 import { type SummaryEntry, summaryFormSchema } from "@/types/sessionForm";
 import { toWholeMinutes } from "@/utils/formatDuration";
 
+import { useSummaryAutosave } from "./useSummaryAutosave";
+
 export function useSummaryForm(sessions: Session[]) {
   const { practiceLog } = useStores();
-  const { control, handleSubmit } = useForm({
+  const form = useForm({
     resolver: zodResolver(summaryFormSchema),
     defaultValues: {
       note: sessions.at(-1)?.note ?? null,
@@ -20,14 +22,15 @@ export function useSummaryForm(sessions: Session[]) {
         .map(({ id, durationSec }) => ({ sessionId: id, minutes: String(toWholeMinutes(durationSec)) })),
     },
   });
+  useSummaryAutosave(sessions, form);
   const save = useAction((entry: SummaryEntry) =>
     Promise.all(applySummaryEntry(sessions, entry).map(practiceLog.saveSession)),
   );
 
   /** `onSaved` does not run when a field is invalid or the save fails. */
   function saveForm(onSaved?: () => void): void {
-    void handleSubmit((entry) => save.mutate(entry, { onSuccess: () => onSaved?.() }))();
+    void form.handleSubmit((entry) => save.mutate(entry, { onSuccess: () => onSaved?.() }))();
   }
 
-  return { control, saveForm };
+  return { control: form.control, saveForm };
 }
