@@ -12,6 +12,8 @@ import {
   timerStateSchema,
 } from "@/types/timer";
 
+import { startTargetCue } from "./startTargetCue";
+
 /** "ignored" means that the run had already ended, as on the second tap of a double tap. */
 export type RunOutcome = "saved" | "tooShort" | "ignored";
 
@@ -39,11 +41,8 @@ function recordSavedRun({ setup, series }: TimerState, sessionId: string): Timer
   };
 }
 
-export async function createTimerStore({
-  services,
-  loadStore,
-  practiceLog,
-}: StoreContext): Promise<TimerStore> {
+export async function createTimerStore(context: StoreContext): Promise<TimerStore> {
+  const { services, loadStore, practiceLog } = context;
   const { clock, device } = services;
   const store = await loadStore("timer", timerStateSchema, {
     setup: EMPTY_TIMER_SETUP,
@@ -94,6 +93,8 @@ export async function createTimerStore({
     .getState()
     .find(({ id }) => id === store.getState().run?.sessionId);
   if (savedSession) await store.update((state) => recordSavedRun(state, savedSession.id));
+
+  startTargetCue(context, store);
 
   return {
     getState: store.getState,

@@ -235,3 +235,42 @@ describe("dates", () => {
     expect(listSessions()[0].localDate).toBe("2027-03-10");
   });
 });
+
+describe("the target cue", () => {
+  beforeEach(() => jest.useFakeTimers());
+  afterEach(() => jest.useRealTimers());
+
+  async function startRunWithTarget() {
+    const fixture = await createTimer();
+    await fixture.timer.start({ targetMin: 10 });
+    return { ...fixture, playCue: fixture.services.device.haptics.playSuccess };
+  }
+
+  test("it plays without any screen", async () => {
+    const { setClock, playCue } = await startRunWithTarget();
+
+    setClock("2027-03-10T10:10Z");
+    jest.advanceTimersByTime(600_000);
+
+    expect(playCue).toHaveBeenCalledTimes(1);
+  });
+
+  test("it does not play while the run is paused", async () => {
+    const { timer, setClock, playCue } = await startRunWithTarget();
+    await timer.pause();
+
+    setClock("2027-03-10T10:10Z");
+    jest.advanceTimersByTime(600_000);
+
+    expect(playCue).not.toHaveBeenCalled();
+  });
+
+  test("it does not play for a target that was reached before the launch", async () => {
+    const { services, setClock, playCue } = await startRunWithTarget();
+    setClock("2027-03-10T10:20Z");
+
+    await createTestStores(services);
+
+    expect(playCue).not.toHaveBeenCalled();
+  });
+});
