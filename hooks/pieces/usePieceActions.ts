@@ -22,6 +22,8 @@ export function usePieceActions(piece: Piece) {
   const toggleArchive = useAction(async () => {
     const isArchived = piece.status === "archived";
     await practiceLog.savePiece({ ...piece, status: isArchived ? "learning" : "archived" });
+    if (!isArchived && timer.getState().setup.pieceId === piece.id)
+      await timer.prefillSetup({ pieceId: null });
     showToast(isArchived ? "Moved to Learning" : "Archived", {
       action: { label: "Undo", onPress: () => restore.mutate(piece) },
     });

@@ -4,6 +4,7 @@ import { useForm } from "react-hook-form";
 import { useServices } from "@/context/ServicesContext";
 import { useStores } from "@/context/StoresContext";
 import { useAction } from "@/hooks/useAction";
+import { usePiece } from "@/hooks/usePracticeLog";
 import { timerSetupFormSchema } from "@/types/timer";
 
 import { useTimerSetup } from "./useTimer";
@@ -13,6 +14,8 @@ export function useTimerSetupForm() {
   const { haptics } = useServices().device;
   const { timer } = useStores();
   const setup = useTimerSetup();
+  // The stored piece may have been deleted since the last run, or since a Spark named it.
+  const pieceId = usePiece(setup.pieceId)?.id ?? null;
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(timerSetupFormSchema),
     values: { goal: setup.goal, targetMin: setup.targetMin === null ? null : String(setup.targetMin) },
@@ -22,8 +25,8 @@ export function useTimerSetupForm() {
 
   return {
     control,
-    pieceId: setup.pieceId,
-    selectPiece: (pieceId: string | null) => prefill.mutate({ pieceId }),
-    startRun: handleSubmit((values) => start.mutate(values)),
+    pieceId,
+    selectPiece: (selectedId: string | null) => prefill.mutate({ pieceId: selectedId }),
+    startRun: handleSubmit((values) => start.mutate({ ...values, pieceId })),
   };
 }

@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
 import { createPiece, createSession } from "@/__tests__/support/app";
-import { pressControl } from "@/__tests__/support/app/interactions";
+import { advanceTime, pressControl } from "@/__tests__/support/app/interactions";
 import { renderScreen } from "@/__tests__/support/app/renderScreen";
 import { PieceScreen } from "@/components/pieces/PieceScreen";
 
@@ -32,6 +32,19 @@ test("Practice this piece prefills the timer", async () => {
   await pressControl("button", "Practice this piece");
 
   expect(stores.timer.getState().setup.pieceId).toBe(PIECE.id);
+});
+
+test("archiving the timer's piece takes it out of the next run", async () => {
+  const { services, stores } = await renderScreen(<PieceScreen pieceId={PIECE.id} />, {
+    server: { pieces: [PIECE] },
+  });
+  await stores.timer.prefillSetup({ pieceId: PIECE.id });
+  await pressControl("button", "Piece options");
+
+  await pressControl("button", /^Archive/);
+  await advanceTime(services, 1000);
+
+  expect(stores.timer.getState().setup.pieceId).toBeNull();
 });
 
 test("a link to a deleted piece offers the piece list", async () => {

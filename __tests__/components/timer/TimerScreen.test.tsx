@@ -46,6 +46,16 @@ describe("setup", () => {
     expect(screen.getByLabelText("Goal")).toHaveDisplayValue("Even sixteenths");
   });
 
+  test("a run starts without a piece that was deleted after it was chosen", async () => {
+    const { stores } = await renderScreen(<TimerScreen />, { server: { pieces: [partita] } });
+    await pressControl("button", "Partita");
+    await act(() => stores.practiceLog.deleteRecord("pieces", partita.id));
+
+    await pressControl("button", "Start");
+
+    expect(stores.timer.getState().setup.pieceId).toBeNull();
+  });
+
   test("a prefill replaces the fields", async () => {
     const { stores } = await renderScreen(<TimerScreen />);
 
@@ -179,6 +189,34 @@ describe("the summary", () => {
     await pressControl("button", "Close");
 
     expect(getLatestSession()).toMatchObject({ note: "Slower next time", mood: 4 });
+  });
+
+  test("the note is saved after a pause in typing, while it is still open", async () => {
+    const { services, getLatestSession } = await renderSummary(3);
+    fireEvent.changeText(screen.getByLabelText("Note"), "Slower next time");
+
+    await advanceTime(services, 2000);
+
+    expect(getLatestSession().note).toBe("Slower next time");
+  });
+
+  test("the mood is saved when the user leaves the app", async () => {
+    const { services, getLatestSession } = await renderSummary(3);
+    await pressControl("radio", "Good");
+
+    act(() => services.device.appState.emit(false));
+    await advanceTime(services, 0);
+
+    expect(getLatestSession().mood).toBe(4);
+  });
+
+  test("a partly typed correction is not saved", async () => {
+    const { services, getLatestSession } = await renderSummary(200);
+    fireEvent.changeText(screen.getByLabelText("Minutes played"), "4");
+
+    await advanceTime(services, 2000);
+
+    expect(getLatestSession().durationSec).toBe(12_000);
   });
 
   test("Done clears it once the sheet has closed", async () => {
