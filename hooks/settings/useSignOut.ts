@@ -3,6 +3,8 @@ import { useServices } from "@/context/ServicesContext";
 import { useStores } from "@/context/StoresContext";
 import { useAction } from "@/hooks/useAction";
 
+const TIMER_NOTICE = "Your timer will be paused, and its minutes kept on this phone.";
+
 function getWarning(unsyncedCount: number): string {
   if (unsyncedCount === 0) return "You can sign back in at any time.";
   return unsyncedCount === 1
@@ -13,10 +15,12 @@ function getWarning(unsyncedCount: number): string {
 /** Asks, then signs out. It works offline. Disposing of the stores then cancels the reminders and clears the cache. */
 export function useSignOut() {
   const { api } = useServices();
-  const { practiceLog, recordings, room, notifications, feed } = useStores();
+  const { practiceLog, recordings, room, notifications, feed, timer } = useStores();
   const confirm = useConfirm();
 
   const signOut = useAction(async () => {
+    // Otherwise the run would count all the time until the next sign-in.
+    await timer.pause();
     // These need the ID token, so they precede the sign-out. None of them rejects for a network failure.
     await Promise.all([notifications.unregisterToken(), feed.withdrawPracticingNow(), room.leaveRoom()]);
     await api.auth.signOut();
@@ -32,9 +36,10 @@ export function useSignOut() {
 
   async function confirmAndSignOut(): Promise<void> {
     const unsyncedCount = countUnsyncedChanges();
+    const warning = getWarning(unsyncedCount);
     const isConfirmed = await confirm({
       title: "Sign out?",
-      message: getWarning(unsyncedCount),
+      message: timer.getState().run === null ? warning : `${TIMER_NOTICE} ${warning}`,
       confirmLabel: "Sign out",
       isDestructive: unsyncedCount > 0,
     });

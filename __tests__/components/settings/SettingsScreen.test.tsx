@@ -48,6 +48,16 @@ test("sign-out warns about unsynced data", async () => {
   expect(screen.getByText(/1 change hasn’t synced yet/)).toBeOnTheScreen();
 });
 
+test("sign-out pauses a running timer", async () => {
+  const { stores } = await renderScreen(<SettingsScreen />, { isOnline: false });
+  await stores.timer.start();
+  await pressControl("button", "Sign out");
+
+  await pressControl("button", "Sign out");
+
+  expect(stores.timer.getState().run.paused).toBe(true);
+});
+
 test("canceling the question keeps the user signed in", async () => {
   const { services } = await renderScreen(<SettingsScreen />);
   await pressControl("button", "Sign out");
