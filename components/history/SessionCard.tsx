@@ -7,10 +7,11 @@ import { Row } from "@/components/ui/Row";
 import { Text } from "@/components/ui/Text";
 import { borderWidths, colors, spacing } from "@/constants/designTokens";
 import { toLocalTime } from "@/domain/calendar";
+import { useSessionRecordings } from "@/hooks/recordings/useSessionRecordings";
 import { usePiece, useSettings } from "@/hooks/usePracticeLog";
 import type { Session } from "@/types/session";
 import { formatTime } from "@/utils/formatDate";
-import { formatDuration } from "@/utils/formatDuration";
+import { formatDuration, formatQuantity } from "@/utils/formatDuration";
 import { joinDetails } from "@/utils/labels";
 
 type SessionCardProps = {
@@ -24,10 +25,16 @@ export function SessionCard({ session, showsPiece, onPress }: SessionCardProps) 
   const { timeZone } = useSettings();
   const piece = usePiece(session.pieceId);
   const mood = MOODS.find(({ value }) => value === session.mood);
+  const recordingCount = useSessionRecordings(session.id).length;
   // A manual log has no real start time.
   const start =
     session.source === "timer" ? formatTime(toLocalTime(new Date(session.startedAt), timeZone)) : "Quick log";
-  const details = joinDetails(showsPiece && start, mood && `Felt ${mood.label.toLowerCase()}`, session.goal);
+  const details = joinDetails(
+    showsPiece && start,
+    mood && `Felt ${mood.label.toLowerCase()}`,
+    recordingCount > 0 && formatQuantity(recordingCount, "recording"),
+    session.goal,
+  );
 
   return (
     <Card accessibilityHint="Edits this session" gap="sm" paddingVertical="md" onPress={onPress}>

@@ -6,6 +6,8 @@ import { Sheet } from "@/components/ui/Sheet";
 import { useSessionEditor } from "@/hooks/history/useSessionEditor";
 import type { Session } from "@/types/session";
 
+import { SessionRecordings } from "./SessionRecordings";
+
 type SessionEditSheetProps = { session: Session; isOpen: boolean; onClose: () => void; onClosed: () => void };
 
 export function SessionEditSheet({ session, isOpen, onClose, onClosed }: SessionEditSheetProps) {
@@ -19,6 +21,7 @@ export function SessionEditSheet({ session, isOpen, onClose, onClosed }: Session
       title="Edit session"
       footer={<Button label="Save changes" onPress={submitForm} />}
     >
+      <SessionRecordings sessionId={session.id} />
       <SessionFields control={control} originalDate={session.localDate} />
       <Button variant="text" tone="danger" icon={Trash} label="Delete session" onPress={deleteSession} />
     </Sheet>

@@ -3,6 +3,7 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 import { createSession, flushPromises } from "@/__tests__/support/app";
 import { pressControl } from "@/__tests__/support/app/interactions";
 import { renderScreen } from "@/__tests__/support/app/renderScreen";
+import { createRecording } from "@/__tests__/support/recordings/createRecording";
 import { HistoryScreen } from "@/components/history/HistoryScreen";
 import { AppError } from "@/types/appError";
 
@@ -89,4 +90,23 @@ test("a deleted older session leaves the list", async () => {
   await pressControl("button", "Delete");
 
   expect(screen.queryByText("Old note")).toBeNull();
+});
+
+describe("a session with an attached recording", () => {
+  const recordings = [
+    createRecording({ title: "Exposition", sessionId: RECENT_SESSION.id }),
+    createRecording(),
+  ];
+
+  beforeEach(() => renderScreen(<HistoryScreen />, { server: { sessions: [RECENT_SESSION], recordings } }));
+
+  test("its card counts the recording", async () => {
+    expect(await screen.findByText(/· 1 recording$/)).toBeOnTheScreen();
+  });
+
+  test("its editor offers to play the recording", async () => {
+    await openEditor("Recent note");
+
+    expect(screen.getByRole("button", { name: "Play Exposition" })).toBeOnTheScreen();
+  });
 });
