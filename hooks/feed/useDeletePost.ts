@@ -1,13 +1,13 @@
-import { type InfiniteData, useQueryClient } from "@tanstack/react-query";
+import { useQueryClient } from "@tanstack/react-query";
 
 import { useConfirm } from "@/context/DialogContext";
 import { useServices } from "@/context/ServicesContext";
 import { useToast } from "@/context/ToastContext";
 import { useAction } from "@/hooks/useAction";
-import type { FeedPage } from "@/types/feed";
 import type { Post } from "@/types/post";
 
-import { FEED_QUERY_KEY, getPostQueryKey, PUBLIC_WINS_QUERY_KEY } from "./queryKeys";
+import { getPostQueryKey, PUBLIC_WINS_QUERY_KEY } from "./queryKeys";
+import { removeFeedItem } from "./removeFeedItem";
 
 const WARNINGS: Record<Post["kind"], string> = {
   win: "Its cheers and comments go with it.",
@@ -24,17 +24,7 @@ export function useDeletePost(onDeleted?: () => void): (post: Post) => Promise<v
   const deletion = useAction(api.posts.deletePost, {
     onSuccess(_, postId) {
       onDeleted?.();
-      queryClient.setQueryData<InfiniteData<FeedPage>>(
-        FEED_QUERY_KEY,
-        (data) =>
-          data && {
-            ...data,
-            pages: data.pages.map((page) => ({
-              ...page,
-              items: page.items.filter(({ id }) => id !== postId),
-            })),
-          },
-      );
+      removeFeedItem(queryClient, postId);
       queryClient.setQueryData(getPostQueryKey(postId), null);
       void queryClient.invalidateQueries({ queryKey: PUBLIC_WINS_QUERY_KEY });
       showToast("Post deleted");

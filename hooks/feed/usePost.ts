@@ -10,6 +10,7 @@ import type { Post } from "@/types/post";
 import type { Profile } from "@/types/profile";
 
 import { getPostQueryKey } from "./queryKeys";
+import { removeFeedItem } from "./removeFeedItem";
 
 export interface AuthoredPost {
   post: Post;
@@ -28,6 +29,7 @@ export function usePost(postId: string) {
     queryKey: getPostQueryKey(postId),
     async queryFn(): Promise<AuthoredPost | null> {
       const post = await api.posts.fetchPost(postId);
+      if (post === null) removeFeedItem(queryClient, postId);
       const author = post && (await queryClient.fetchQuery(getProfileQuery(api, post.authorId)));
       return post && author && { post, author };
     },

@@ -1,9 +1,10 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
 import { createAccount, createProfile, FakeMonitor } from "@/__tests__/support/app";
-import { createWin } from "@/__tests__/support/app/posts";
+import { createWin, createWinItem } from "@/__tests__/support/app/posts";
 import { renderScreen } from "@/__tests__/support/app/renderScreen";
 import { PostScreen } from "@/components/feed/PostScreen";
+import { FEED_QUERY_KEY } from "@/hooks/feed/queryKeys";
 import { AppError } from "@/types/appError";
 
 const COMMENTS = new FakeMonitor([
@@ -58,4 +59,17 @@ test("a post that fails to load offers Try again", async () => {
   await renderScreen(<PostScreen postId="win" />, { api: { posts: { fetchPost } } });
 
   expect(await screen.findByRole("button", { name: "Try again" })).toBeOnTheScreen();
+});
+
+test("a post that turns out to be unavailable leaves the loaded feed", async () => {
+  let resolvePost;
+  const { stores } = await renderScreen(<PostScreen postId="win" />, {
+    api: { posts: { fetchPost: () => new Promise((resolve) => (resolvePost = resolve)) } },
+  });
+  stores.queryClient.setQueryData(FEED_QUERY_KEY, { pages: [{ items: [createWinItem({ id: "win" })] }] });
+
+  resolvePost(null);
+  await screen.findByText("This post isn’t available");
+
+  expect(stores.queryClient.getQueryData(FEED_QUERY_KEY)).toEqual({ pages: [{ items: [] }] });
 });
