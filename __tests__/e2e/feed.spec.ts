@@ -2,6 +2,7 @@ import type { Page } from "@playwright/test";
 
 import { createTestUser } from "@/__tests__/support/backend";
 import { expect, test } from "@/__tests__/support/browser";
+import { seedRecording } from "@/__tests__/support/browser/recordings";
 import { createUniqueWord, makeBuddies, waitForSearchEntry } from "@/__tests__/support/buddies";
 import { shareWin, waitForPointer, WIN_TEXT } from "@/__tests__/support/feed";
 
@@ -112,6 +113,24 @@ test("the author sees a buddy's cheer and comment, and deletes the post", async 
 
   await expect(author.page).toHaveURL("/feed");
   await expect(author.page.getByText(WIN_TEXT)).toHaveCount(0);
+});
+
+test("a buddy plays the recording that the author adds to a win", async ({ createMusician }) => {
+  const [author, buddy] = [await createMusician(), await createMusician()];
+  await makeBuddies(author, buddy);
+  await seedRecording(author.uid, { title: "Exposition" });
+  await buddy.page.goto("/feed");
+  await expect(buddy.page.getByText(/are buddies/)).toBeVisible();
+
+  await author.page.goto("/posts/new");
+  await author.page.getByRole("textbox", { name: "What went well?" }).fill(WIN_TEXT);
+  await getButton(author.page, "Add a recording").click();
+  await author.page.getByRole("radio", { name: /Exposition/ }).click();
+  await getButton(author.page, "Share").click();
+  await getButton(buddy.page, "New posts").click();
+  await getButton(buddy.page, "Play recording").click();
+
+  await expect(buddy.page.getByRole("slider")).toHaveAttribute("aria-valuenow", /^[1-9]/);
 });
 
 test("a reported post leaves the reporter's Feed", async ({ musician }) => {
