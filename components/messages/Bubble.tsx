@@ -1,7 +1,7 @@
 import { StyleSheet, View } from "react-native";
 
 import { Text } from "@/components/ui/Text";
-import { colors, radii, spacing } from "@/constants/designTokens";
+import { colors, controlSizes, radii, spacing } from "@/constants/designTokens";
 
 type BubbleProps = {
   text: string;
@@ -28,6 +28,9 @@ export function Bubble({ text, isOwn, senderName, hasTail }: BubbleProps) {
 
 const styles = StyleSheet.create({
   bubble: {
+    minHeight: controlSizes.touchTarget,
+    minWidth: controlSizes.touchTarget,
+    justifyContent: "center",
     gap: spacing.xxs,
     paddingHorizontal: spacing.md + spacing.xxs,
     paddingVertical: spacing.sm + spacing.xxs,
