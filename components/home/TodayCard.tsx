@@ -2,6 +2,7 @@ import { router } from "expo-router";
 import Flame from "lucide-react-native/icons/flame";
 import Play from "lucide-react-native/icons/play";
 import Timer from "lucide-react-native/icons/timer";
+import { useWindowDimensions } from "react-native";
 
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
@@ -17,6 +18,7 @@ import { formatQuantity, toWholeMinutes } from "@/utils/formatDuration";
 import { WeekBars } from "./WeekBars";
 
 const RING_SIZE = 108;
+const MAX_RING_SCALE = 1.15;
 
 function StreakDetail({ streakStatus, longestStreakCount, weekDays, today, dailyGoalMin }: TodayProgress) {
   if (streakStatus !== "notStarted" && streakStatus !== "lapsed")
@@ -34,13 +36,15 @@ export function TodayCard() {
   const progress = useTodayProgress();
   const hasRun = useHasTimerRun();
   const { todaySec, dailyGoalMin, streakCount, streakStatus } = progress;
+  // The ring grows with the system text size, so that its caption stays inside it.
+  const ringScale = Math.min(Math.max(useWindowDimensions().fontScale, 1), MAX_RING_SCALE);
   const todayMin = toWholeMinutes(todaySec);
 
   return (
     <Card gap="lg">
       <Row gap="lg">
         <ProgressRing
-          size={RING_SIZE}
+          size={RING_SIZE * ringScale}
           progress={todayMin / dailyGoalMin}
           label={`${todayMin} of ${dailyGoalMin} minutes today`}
         >

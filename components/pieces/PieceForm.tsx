@@ -23,7 +23,7 @@ export function PieceForm(options: PieceFormOptions) {
         control={control}
         name="title"
         label="Title"
-        placeholder="A piece, an étude or an exercise"
+        placeholder="Piece, étude or exercise"
         maxCharacters={MAX_PIECE_TITLE_LENGTH}
         autoFocus={isNew}
         autoCapitalize="words"

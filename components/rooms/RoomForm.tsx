@@ -39,7 +39,7 @@ export function RoomForm(options: RoomFormOptions) {
         control={control}
         name="topic"
         label="Topic"
-        placeholder="Slow practice, no rush (optional)"
+        placeholder="Slow practice (optional)"
         returnKeyType="done"
         maxCharacters={MAX_ROOM_TOPIC_LENGTH}
       />

@@ -43,7 +43,7 @@ export function SetupScreen() {
           name="goal"
           label="Goal"
           isLabelHidden
-          placeholder="One thing to work on (optional)"
+          placeholder="What to work on (optional)"
           returnKeyType="done"
           maxCharacters={MAX_GOAL_LENGTH}
         />
