@@ -9,11 +9,11 @@ import { fetchAccount, isDeletedAccount } from "@/functions/shared/accounts";
 import type { FunctionDependencies } from "@/functions/shared/dependencies";
 import { parseOptionalDocument } from "@/functions/shared/documents";
 import { consumeRateLimit, type RateLimit } from "@/functions/shared/rateLimit";
+import { fetchSettings } from "@/functions/shared/users";
 import { getErrorReason } from "@/types/appError";
 import type { PracticingNow } from "@/types/practicingNow";
 import { profileSchema } from "@/types/profile";
 
-import { fetchSettings } from "./activitySources";
 import { fetchPracticingNow } from "./practicingNow";
 
 /** Its key contains the local date, and its window outlasts that date. */

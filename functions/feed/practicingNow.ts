@@ -4,9 +4,10 @@ import { getSharedTitle } from "@/domain/posts";
 import { getPracticingNowExpiry, isUnexpired } from "@/domain/practicingNow";
 import type { FunctionDependencies } from "@/functions/shared/dependencies";
 import { parseOptionalDocument } from "@/functions/shared/documents";
+import { fetchSettings } from "@/functions/shared/users";
 import { type PracticingNow, practicingNowSchema, type RunStatus } from "@/types/practicingNow";
 
-import { fetchPieces, fetchSettings } from "./activitySources";
+import { fetchPieces } from "./fetchPieces";
 
 function getReference(firestore: Firestore, uid: string) {
   return firestore.doc(`practicingNow/${uid}`);

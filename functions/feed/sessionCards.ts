@@ -7,11 +7,12 @@ import { getSessionCardId, isCurrentSession, listSessionCardEntries, sumEntrySec
 import { fetchAccount, isDeletedAccount } from "@/functions/shared/accounts";
 import type { FunctionDependencies } from "@/functions/shared/dependencies";
 import { forEachDocument, parseDocument, parseOptionalDocument } from "@/functions/shared/documents";
+import { fetchSettings } from "@/functions/shared/users";
 import type { LocalDate } from "@/types/common";
 import { sessionCardSchema, storedPostSchema } from "@/types/post";
 import { sessionSchema } from "@/types/session";
 
-import { fetchPieces, fetchSettings } from "./activitySources";
+import { fetchPieces } from "./fetchPieces";
 
 /** Bounds the reads of one save. */
 const MAX_CARD_SESSION_COUNT = 100;

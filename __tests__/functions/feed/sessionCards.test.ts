@@ -174,6 +174,15 @@ test("a deleted card does not return with the next session", async () => {
   expect(await readCard(author)).toMatchObject({ kind: "deleted" });
 });
 
+test("a time zone that Intl rejects gets the card of the UTC date", async () => {
+  const author = await createTestUser({ settings: { timeZone: "Mars/Olympus" } });
+  await saveSession(author, { localDate: "2024-06-01" });
+
+  await syncSessionCard(createDependenciesAt(new Date("2024-06-01T12:00Z")), author.uid, "2024-06-01");
+
+  expect(await readCard(author, "2024-06-01")).toMatchObject({ entries: [{ durationSec: 600 }] });
+});
+
 test("a deleted account gets no card", async () => {
   const author = await createTestUser();
   await saveSession(author, { localDate: "2020-01-01" });

@@ -2,16 +2,6 @@ import type { Firestore, Transaction } from "firebase-admin/firestore";
 
 import { parseOptionalDocument } from "@/functions/shared/documents";
 import { type Piece, pieceSchema } from "@/types/piece";
-import { type Settings, settingsSchema } from "@/types/settings";
-
-export async function fetchSettings(
-  firestore: Firestore,
-  uid: string,
-  transaction?: Transaction,
-): Promise<Settings | null> {
-  const reference = firestore.doc(`users/${uid}`);
-  return parseOptionalDocument(await (transaction?.get(reference) ?? reference.get()), settingsSchema);
-}
 
 /** The pieces that exist among `pieceIds`. */
 export async function fetchPieces(
