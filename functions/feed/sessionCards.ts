@@ -16,8 +16,8 @@ import { fetchPieces } from "./fetchPieces";
 
 /** Bounds the reads of one save. */
 const MAX_CARD_SESSION_COUNT = 100;
-/** A date further back has ended in every time zone, and so has any run that started on it. */
-const MAX_CURRENT_DATE_AGE_MS = 3 * millisecondsInDay;
+/** A date further from now is not current in any time zone, and neither is a run that started on it. */
+const MAX_CURRENT_DATE_DISTANCE_MS = 3 * millisecondsInDay;
 
 /**
  * Recomputes the card of one date from its sessions. Only current practice creates a card or moves it to the top
@@ -38,7 +38,8 @@ export function syncSessionCard(
     const now = clock.getNow();
     const card = parseOptionalDocument(await transaction.get(reference), storedPostSchema);
     if (card !== null && card.kind !== "session") return;
-    if (card === null && now.getTime() - Date.parse(localDate) > MAX_CURRENT_DATE_AGE_MS) return;
+    if (card === null && Math.abs(now.getTime() - Date.parse(localDate)) > MAX_CURRENT_DATE_DISTANCE_MS)
+      return;
 
     const [account, settings, sessionSnapshots] = await Promise.all([
       fetchAccount(firestore, uid, transaction),

@@ -121,6 +121,15 @@ test("a session on a past date creates no card", async () => {
   expect(await readCard(author, yesterday)).toBeNull();
 });
 
+test("a run that is dated far in the future creates no card", async () => {
+  const author = await createTestUser(AUTHOR_OPTIONS);
+  await saveSession(author, { source: "timer", startedAt: Date.now(), localDate: "2099-01-01" });
+
+  await syncSessionCard(admin, author.uid, "2099-01-01");
+
+  expect(await readCard(author, "2099-01-01")).toBeNull();
+});
+
 test("a session creates no card while sharesActivity is off", async () => {
   const author = await createTestUser({ settings: { timeZone: TIME_ZONE, sharesActivity: false } });
   await saveSession(author);
