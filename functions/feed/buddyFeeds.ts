@@ -1,4 +1,4 @@
-import { Timestamp } from "firebase-admin/firestore";
+import { type Firestore, Timestamp } from "firebase-admin/firestore";
 
 import { fetchBuddy } from "@/functions/buddies/buddyQueries";
 import { fetchAccount, isDeletedAccount } from "@/functions/shared/accounts";
@@ -11,20 +11,28 @@ import { writePracticingPointer } from "./practicingBuddies";
 import { fetchPracticingNow } from "./practicingNow";
 
 const BACKFILL_POST_COUNT = 10;
+/** Nothing bounds the number of an author's posts, and a transaction has a size and a time limit. */
+export const POINTER_DELETION_BATCH_SIZE = 500;
 
-/** Adds the recent items of `authorId` to the feed of `ownerId` while they are buddies, and otherwise removes them. */
-function syncFeedWithAuthor({ firestore }: FunctionDependencies, ownerId: string, authorId: string) {
+/**
+ * Adds the recent items of `authorId` to the feed of `ownerId` while they are buddies, and otherwise removes one
+ * batch of them. Returns whether the feed is up to date.
+ */
+function syncFeedBatch(firestore: Firestore, ownerId: string, authorId: string): Promise<boolean> {
   return firestore.runTransaction(async (transaction) => {
     const buddy = await fetchBuddy(firestore, ownerId, authorId, transaction);
     const acceptedAt = buddy?.acceptedAt ?? null;
 
     if (acceptedAt === null) {
       const pointers = await transaction.get(
-        firestore.collection(`users/${ownerId}/feed`).where("authorId", "==", authorId),
+        firestore
+          .collection(`users/${ownerId}/feed`)
+          .where("authorId", "==", authorId)
+          .limit(POINTER_DELETION_BATCH_SIZE),
       );
       for (const { ref } of pointers.docs) transaction.delete(ref);
       writePracticingPointer(firestore, transaction, { ownerId, authorId }, null);
-      return;
+      return pointers.size < POINTER_DELETION_BATCH_SIZE;
     }
 
     const [owner, author, practicingNow, recentPosts] = await Promise.all([
@@ -41,7 +49,7 @@ function syncFeedWithAuthor({ firestore }: FunctionDependencies, ownerId: string
           .limit(BACKFILL_POST_COUNT),
       ),
     ]);
-    if (isDeletedAccount(owner) || isDeletedAccount(author)) return;
+    if (isDeletedAccount(owner) || isDeletedAccount(author)) return true;
 
     writePointer(firestore, transaction, ownerId, {
       id: `${authorId}_newBuddy`,
@@ -53,7 +61,17 @@ function syncFeedWithAuthor({ firestore }: FunctionDependencies, ownerId: string
       writePostPointer(firestore, transaction, ownerId, parseDocument(snapshot, postSchema));
     }
     writePracticingPointer(firestore, transaction, { ownerId, authorId }, practicingNow);
+    return true;
   });
+}
+
+async function syncFeedWithAuthor(
+  { firestore }: FunctionDependencies,
+  ownerId: string,
+  authorId: string,
+): Promise<void> {
+  let isUpToDate = false;
+  while (!isUpToDate) isUpToDate = await syncFeedBatch(firestore, ownerId, authorId);
 }
 
 export async function syncBuddyFeeds(

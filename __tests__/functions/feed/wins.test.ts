@@ -1,5 +1,6 @@
 import {
   admin,
+  createIsolatedFirestore,
   createTestUser,
   readDocument,
   waitForAssertion,
@@ -16,6 +17,7 @@ import {
   waitForPointer,
   WIN_TEXT,
 } from "@/__tests__/support/feed";
+import { POINTER_DELETION_BATCH_SIZE, syncBuddyFeeds } from "@/functions/feed/buddyFeeds";
 import { publishPost } from "@/functions/feed/publishPost";
 import { PAGE_SIZE } from "@/types/common";
 
@@ -124,6 +126,19 @@ describe("buddy links", () => {
     await author.api.buddies.removeBuddy(buddy.uid);
 
     await waitForAssertion(async () => expect(await listDocumentIds(`users/${buddy.uid}/feed`)).toEqual([]));
+  });
+
+  test("removing a buddy deletes more pointers than one batch holds", async () => {
+    const firestore = createIsolatedFirestore();
+    const feed = firestore.collection("users/owner/feed");
+    const batch = firestore.batch();
+    for (let index = 0; index <= POINTER_DELETION_BATCH_SIZE; index++)
+      batch.create(feed.doc(), { authorId: "author" });
+    await batch.commit();
+
+    await syncBuddyFeeds({ ...admin, firestore }, ["owner", "author"]);
+
+    expect((await feed.get()).size).toBe(0);
   });
 
   test("a block makes a public win unreadable at once", async () => {
