@@ -30,6 +30,6 @@ export function createFeedFunctions(dependencies: FunctionDependencies) {
 }
 
 export const FEED_JOBS: Job[] = [
-  { name: "purgeTombstones", schedule: "every 6 hours", run: purgeTombstones },
-  { name: "expireSessionCards", schedule: "every 6 hours", run: expireSessionCards },
+  { name: "purgeTombstones", schedule: "every 15 minutes", run: purgeTombstones },
+  { name: "expireSessionCards", schedule: "every 15 minutes", run: expireSessionCards },
 ];
