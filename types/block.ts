@@ -11,7 +11,8 @@ export const blockSchema = z.object({
   blockedId: idSchema,
   /** Copied with `handle` when the block is created, because the blocker can no longer read the profile. */
   displayName: z.string(),
-  handle: z.string(),
+  /** Null, with a generic `displayName`, when the blocked user had already blocked the blocker. */
+  handle: z.string().nullable(),
   createdAt: instantSchema,
 });
 export type Block = z.infer<typeof blockSchema>;

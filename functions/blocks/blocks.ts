@@ -8,6 +8,8 @@ import { forEachDocument, parseDocument } from "@/functions/shared/documents";
 import { AppError } from "@/types/appError";
 import { type Block, blockSchema, MAX_BLOCK_COUNT } from "@/types/block";
 
+const WITHHELD_NAME = { displayName: "Unavailable musician", handle: null };
+
 function getBlockReference(firestore: Firestore, blockerId: string, blockedId: string) {
   return firestore.doc(`blocks/${blockerId}_${blockedId}`);
 }
@@ -34,12 +36,15 @@ export function createBlock(
       throw new AppError("blockLimitReached", `user ${blockerId} has ${MAX_BLOCK_COUNT} blocks`);
     }
 
+    // Blocking back must not reveal a name or handle that the other user has changed since their own block.
+    const { displayName, handle } = account?.hiddenUserIds.includes(blockerId) ? WITHHELD_NAME : profile;
+
     writeBuddy(firestore, transaction, pair, markRemoved(pair.buddy));
     transaction.create(reference, {
       blockerId,
       blockedId,
-      displayName: profile.displayName,
-      handle: profile.handle,
+      displayName,
+      handle,
       createdAt: clock.getNow().getTime(),
     } satisfies Block);
     transaction.update(firestore.doc(`accounts/${blockerId}`), {

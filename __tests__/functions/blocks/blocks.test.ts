@@ -75,6 +75,18 @@ test("unblocking keeps the users hidden while the opposite block exists", async 
   expect(await readHiddenUserIds(ana, ben)).toEqual([[ben.uid], [ana.uid]]);
 });
 
+test("blocking back does not reveal the first blocker's name or handle", async () => {
+  const [ana, ben] = await Promise.all([seedTestUser(), seedTestUser()]);
+  await createBlock(admin, ana.uid, ben.uid);
+
+  await createBlock(admin, ben.uid, ana.uid);
+
+  expect(await readDocument(`blocks/${ben.uid}_${ana.uid}`)).toMatchObject({
+    displayName: "Unavailable musician",
+    handle: null,
+  });
+});
+
 test("the blocked user cannot lift the block", async () => {
   const [ana, ben] = await Promise.all([seedTestUser(), createTestUser()]);
   await createBlock(admin, ana.uid, ben.uid);
