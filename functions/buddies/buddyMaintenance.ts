@@ -2,9 +2,9 @@ import { FieldPath } from "firebase-admin/firestore";
 
 import { isExpiredRequest, markRemoved } from "@/domain/buddies";
 import type { FunctionDependencies } from "@/functions/shared/dependencies";
-import { forEachDocument, parseDocument, parseOptionalDocument } from "@/functions/shared/documents";
+import { deleteDocuments, forEachDocument, parseDocument } from "@/functions/shared/documents";
+import { fetchProfile } from "@/functions/shared/users";
 import { buddySchema } from "@/types/buddy";
-import { profileSchema } from "@/types/profile";
 
 import { fetchBuddyList } from "./buddyQueries";
 import { changeBuddy } from "./changeBuddy";
@@ -37,11 +37,10 @@ export function copyProfileToBuddyLists(dependencies: FunctionDependencies, uid:
     const { requesterId, addresseeId } = parseDocument(snapshot, buddySchema);
     const ownerId = requesterId === uid ? addresseeId : requesterId;
     await firestore.runTransaction(async (transaction) => {
-      const [profileSnapshot, { entries }] = await Promise.all([
-        transaction.get(firestore.doc(`profiles/${uid}`)),
+      const [profile, { entries }] = await Promise.all([
+        fetchProfile(firestore, uid, transaction),
         fetchBuddyList(firestore, ownerId, transaction),
       ]);
-      const profile = parseOptionalDocument(profileSnapshot, profileSchema);
       if (profile === null || entries[uid] === undefined) return;
       transaction.update(
         firestore.doc(`buddyLists/${ownerId}`),
@@ -61,6 +60,6 @@ export function removeAllBuddies(dependencies: FunctionDependencies, uid: string
 /** Deletes the links and the buddy list of a deleted account. */
 export async function purgeBuddies(dependencies: FunctionDependencies, uid: string): Promise<void> {
   await removeAllBuddies(dependencies, uid);
-  await forEachDocument(queryBuddies(dependencies, uid), ({ ref }) => ref.delete());
+  await deleteDocuments(queryBuddies(dependencies, uid));
   await dependencies.firestore.doc(`buddyLists/${uid}`).delete();
 }

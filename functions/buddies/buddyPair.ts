@@ -3,12 +3,12 @@ import { FieldValue, type Firestore, type Transaction } from "firebase-admin/fir
 import { getBuddyRelation } from "@/domain/buddies";
 import { getPairId } from "@/domain/pairId";
 import { fetchAccount, isDeletedAccount } from "@/functions/shared/accounts";
-import { parseOptionalDocument } from "@/functions/shared/documents";
+import { fetchProfile } from "@/functions/shared/users";
 import { fetchSharedStreak, writeEndedStreak } from "@/functions/sharedStreaks/sharedStreakDocuments";
 import type { Account } from "@/types/account";
 import { AppError } from "@/types/appError";
 import type { Buddy, BuddyListEntry } from "@/types/buddy";
-import { type Profile, profileSchema } from "@/types/profile";
+import type { Profile } from "@/types/profile";
 import type { SharedStreak } from "@/types/sharedStreak";
 
 import { fetchBuddy } from "./buddyQueries";
@@ -32,11 +32,11 @@ async function fetchPairMember(
   transaction: Transaction,
   uid: string,
 ): Promise<PairMember> {
-  const [account, profileSnapshot] = await Promise.all([
+  const [account, profile] = await Promise.all([
     fetchAccount(firestore, uid, transaction),
-    transaction.get(firestore.doc(`profiles/${uid}`)),
+    fetchProfile(firestore, uid, transaction),
   ]);
-  return { uid, account, profile: parseOptionalDocument(profileSnapshot, profileSchema) };
+  return { uid, account, profile };
 }
 
 export async function fetchBuddyPair(

@@ -2,17 +2,16 @@ import type { Firestore, Transaction } from "firebase-admin/firestore";
 
 import { listBuddyEntries } from "@/domain/buddies";
 import { getPairId } from "@/domain/pairId";
-import { parseOptionalDocument } from "@/functions/shared/documents";
+import { fetchDocument } from "@/functions/shared/documents";
 import { type Buddy, type BuddyList, buddyListSchema, buddySchema, EMPTY_BUDDY_LIST } from "@/types/buddy";
 
-export async function fetchBuddy(
+export function fetchBuddy(
   firestore: Firestore,
   firstUid: string,
   secondUid: string,
   transaction?: Transaction,
 ): Promise<Buddy | null> {
-  const reference = firestore.doc(`buddies/${getPairId(firstUid, secondUid)}`);
-  return parseOptionalDocument(await (transaction?.get(reference) ?? reference.get()), buddySchema);
+  return fetchDocument(firestore.doc(`buddies/${getPairId(firstUid, secondUid)}`), buddySchema, transaction);
 }
 
 export async function fetchBuddyList(
@@ -21,8 +20,7 @@ export async function fetchBuddyList(
   transaction?: Transaction,
 ): Promise<BuddyList> {
   const reference = firestore.doc(`buddyLists/${uid}`);
-  const snapshot = await (transaction?.get(reference) ?? reference.get());
-  return parseOptionalDocument(snapshot, buddyListSchema) ?? EMPTY_BUDDY_LIST;
+  return (await fetchDocument(reference, buddyListSchema, transaction)) ?? EMPTY_BUDDY_LIST;
 }
 
 /** A block removes the link in its own transaction, so buddies never have a block between them. */

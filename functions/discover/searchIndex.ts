@@ -6,10 +6,9 @@ import { buildSearchEntry } from "@/domain/discover";
 import { fetchAccount } from "@/functions/shared/accounts";
 import type { FunctionDependencies } from "@/functions/shared/dependencies";
 import { parseDocument, parseOptionalDocument } from "@/functions/shared/documents";
+import { fetchProfile, fetchSettings } from "@/functions/shared/users";
 import { MAX_CURRENT_PIECE_COUNT, type SearchEntry } from "@/types/discover";
 import { pieceSchema, pieceStatsSchema, type PieceWithStats } from "@/types/piece";
-import { profileSchema } from "@/types/profile";
-import { settingsSchema } from "@/types/settings";
 
 /** Bounds the reads for a user whose recent pieces are all private or archived. */
 const MAX_SCANNED_PIECE_COUNT = 25;
@@ -53,12 +52,11 @@ async function computeSearchEntry(
   transaction: Transaction,
   uid: string,
 ): Promise<SearchEntry | null> {
-  const [account, [profileSnapshot, settingsSnapshot]] = await Promise.all([
+  const [account, profile, settings] = await Promise.all([
     fetchAccount(firestore, uid, transaction),
-    transaction.getAll(firestore.doc(`profiles/${uid}`), firestore.doc(`users/${uid}`)),
+    fetchProfile(firestore, uid, transaction),
+    fetchSettings(firestore, uid, transaction),
   ]);
-  const profile = parseOptionalDocument(profileSnapshot, profileSchema);
-  const settings = parseOptionalDocument(settingsSnapshot, settingsSchema);
   if (account?.status !== "active" || profile === null || !settings?.isDiscoverable) return null;
 
   const pieces = await fetchCurrentPieces(firestore, transaction, uid);

@@ -2,8 +2,8 @@ import type { Firestore, Transaction } from "firebase-admin/firestore";
 
 import { hasContent } from "@/domain/posts";
 import { areBuddies } from "@/functions/buddies/buddyQueries";
-import { fetchAccount } from "@/functions/shared/accounts";
-import { parseOptionalDocument } from "@/functions/shared/documents";
+import { canViewUser } from "@/functions/shared/accounts";
+import { fetchDocument } from "@/functions/shared/documents";
 import type { Account } from "@/types/account";
 import { type Post, storedPostSchema } from "@/types/post";
 
@@ -13,17 +13,8 @@ export async function fetchPost(
   postId: string,
   transaction?: Transaction,
 ): Promise<Post | null> {
-  const reference = firestore.doc(`posts/${postId}`);
-  const post = parseOptionalDocument(
-    await (transaction?.get(reference) ?? reference.get()),
-    storedPostSchema,
-  );
+  const post = await fetchDocument(firestore.doc(`posts/${postId}`), storedPostSchema, transaction);
   return post?.kind === "deleted" ? null : post;
-}
-
-/** The server's counterpart of `canViewUser` in the security rules. */
-export async function canViewUser(firestore: Firestore, viewer: Account, uid: string): Promise<boolean> {
-  return !viewer.hiddenUserIds.includes(uid) && (await fetchAccount(firestore, uid))?.status === "active";
 }
 
 /** Null unless `viewer` may read the post. The server's counterpart of `canReadPost` in the security rules. */

@@ -7,12 +7,10 @@ import { listBuddyIds } from "@/functions/buddies/buddyQueries";
 import { notifyUsers } from "@/functions/notifications/notifyUser";
 import { fetchAccount, isDeletedAccount } from "@/functions/shared/accounts";
 import type { FunctionDependencies } from "@/functions/shared/dependencies";
-import { parseOptionalDocument } from "@/functions/shared/documents";
 import { consumeRateLimit, type RateLimit } from "@/functions/shared/rateLimit";
-import { fetchSettings } from "@/functions/shared/users";
+import { fetchProfile, fetchSettings } from "@/functions/shared/users";
 import { getErrorReason } from "@/types/appError";
 import type { PracticingNow } from "@/types/practicingNow";
-import { profileSchema } from "@/types/profile";
 
 import { fetchPracticingNow } from "./practicingNow";
 
@@ -61,10 +59,7 @@ async function notifyOfStart(
   { id: uid, pieceTitle }: PracticingNow,
   buddyIds: string[],
 ): Promise<void> {
-  const profile = parseOptionalDocument(
-    await dependencies.firestore.doc(`profiles/${uid}`).get(),
-    profileSchema,
-  );
+  const profile = await fetchProfile(dependencies.firestore, uid);
   if (profile === null || !(await claimStartNotification(dependencies, uid))) return;
   await notifyUsers(dependencies, {
     recipientIds: buddyIds,

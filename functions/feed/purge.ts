@@ -1,18 +1,14 @@
 import { millisecondsInDay } from "date-fns/constants";
-import { type Query, Timestamp } from "firebase-admin/firestore";
+import { Timestamp } from "firebase-admin/firestore";
 
 import type { FunctionDependencies } from "@/functions/shared/dependencies";
-import { forEachDocument } from "@/functions/shared/documents";
+import { deleteDocuments, forEachDocument } from "@/functions/shared/documents";
 
 import { FEED_RETENTION_MS } from "./pointers";
 import { deletePost } from "./removeContent";
 
 /** By then the date of a deleted session card is past, so no session creates that card again. */
 const TOMBSTONE_LIFETIME_MS = 3 * millisecondsInDay;
-
-function deleteDocuments(query: Query): Promise<void> {
-  return forEachDocument(query, ({ ref }) => ref.delete());
-}
 
 /** Deletes the comments, cheers and pointers of a deleted post. */
 export async function purgePostDependents(

@@ -4,7 +4,7 @@ import type { Firestore, Transaction } from "firebase-admin/firestore";
 
 import { fetchAccount, isDeletedAccount } from "@/functions/shared/accounts";
 import type { FunctionDependencies } from "@/functions/shared/dependencies";
-import { forEachDocument } from "@/functions/shared/documents";
+import { fetchDocument, forEachDocument } from "@/functions/shared/documents";
 import { type Post, recordingPreviewSchema } from "@/types/post";
 import { type Recording, recordingSchema } from "@/types/recording";
 
@@ -18,9 +18,7 @@ export async function fetchPostRecording(
 ): Promise<Recording | null> {
   if (post.kind !== "win" || post.recordingId === null) return null;
   const reference = firestore.doc(`users/${post.authorId}/recordings/${post.recordingId}`);
-  const snapshot = await (transaction?.get(reference) ?? reference.get());
-  // Rules cannot check each element of `levels`, and a malformed recording must not hold back its post.
-  const { data: recording } = recordingSchema.safeParse({ ...snapshot.data(), id: snapshot.id });
+  const recording = await fetchDocument(reference, recordingSchema, transaction);
   return recording?.isUploaded ? recording : null;
 }
 

@@ -1,9 +1,8 @@
-import { createHash } from "node:crypto";
-
 import { getTargetPath } from "@/domain/reports";
 import { fetchPost } from "@/functions/feed/postAccess";
 import type { FunctionDependencies } from "@/functions/shared/dependencies";
 import { parseOptionalDocument } from "@/functions/shared/documents";
+import { hashKey } from "@/functions/shared/hash";
 import type { Account } from "@/types/account";
 import { AppError } from "@/types/appError";
 import { HIDING_REPORT_COUNT, type Report, reportedTargetsSchema, type ReportInput } from "@/types/report";
@@ -14,7 +13,7 @@ const MAX_REPORTED_PATH_COUNT = 500;
 
 /** One id for each reporter and target, so the number of reports is the number of distinct reporters. */
 function getReportId(reporterId: string, targetPath: string): string {
-  return createHash("sha256").update(`${reporterId}/${targetPath}`).digest("hex");
+  return hashKey(`${reporterId}/${targetPath}`);
 }
 
 /** A repeated report of one target succeeds and changes nothing. */

@@ -1,12 +1,13 @@
 import type { Firestore } from "firebase-admin/firestore";
 
-import { canViewUser, fetchReadablePost } from "@/functions/feed/postAccess";
+import { fetchReadablePost } from "@/functions/feed/postAccess";
 import { resolveRoom, resolveRoomMessage } from "@/functions/rooms/reportTargets";
+import { canViewUser } from "@/functions/shared/accounts";
 import { parseOptionalDocument } from "@/functions/shared/documents";
+import { fetchProfile } from "@/functions/shared/users";
 import { resolveMessage } from "@/functions/threads/resolveMessage";
 import type { Account } from "@/types/account";
 import { commentSchema } from "@/types/comment";
-import { profileSchema } from "@/types/profile";
 import type { ReportTarget } from "@/types/report";
 
 import type { ResolvedTarget } from "./resolvedTarget";
@@ -33,7 +34,7 @@ async function resolveComment(
 
 async function resolveUser(firestore: Firestore, reporter: Account, uid: string): Promise<ResolvedTarget> {
   if (!(await canViewUser(firestore, reporter, uid))) return null;
-  const profile = parseOptionalDocument(await firestore.doc(`profiles/${uid}`).get(), profileSchema);
+  const profile = await fetchProfile(firestore, uid);
   return profile && { authorId: uid, content: `${profile.displayName} (@${profile.handle})` };
 }
 

@@ -3,13 +3,10 @@ import { FieldPath, type Firestore, type Query } from "firebase-admin/firestore"
 import { getAccessRefusal } from "@/domain/rooms";
 import { listBuddyIds } from "@/functions/buddies/buddyQueries";
 import type { FunctionDependencies } from "@/functions/shared/dependencies";
-import { parseDocument } from "@/functions/shared/documents";
+import { fetchDocumentsByValues, parseDocument } from "@/functions/shared/documents";
 import type { Account } from "@/types/account";
 import { PAGE_SIZE } from "@/types/common";
 import { type Room, type RoomCursor, type RoomFilter, roomSchema } from "@/types/room";
-
-/** Firestore's limit for the operand of "array-contains-any". */
-const MAX_OPERAND_COUNT = 30;
 
 interface RoomPage {
   rooms: Room[];
@@ -33,13 +30,12 @@ async function fetchOpenRooms(firestore: Firestore, cursor: RoomCursor | null): 
 
 /** A user is in one room at a time, so the result has at most one room for each of `userIds`. */
 async function fetchOccupiedRooms(firestore: Firestore, userIds: string[]): Promise<RoomPage> {
-  const queries: Query[] = [];
-  for (let index = 0; index < userIds.length; index += MAX_OPERAND_COUNT) {
-    const operand = userIds.slice(index, index + MAX_OPERAND_COUNT);
-    queries.push(firestore.collection("rooms").where("participantIds", "array-contains-any", operand));
-  }
-  const results = await Promise.all(queries.map(fetchRooms));
-  const roomsById = new Map(results.flat().map((room) => [room.id, room]));
+  const matches = await fetchDocumentsByValues(
+    userIds,
+    (userIdGroup) => firestore.collection("rooms").where("participantIds", "array-contains-any", userIdGroup),
+    roomSchema,
+  );
+  const roomsById = new Map(matches.map((room) => [room.id, room]));
   const rooms = [...roomsById.values()].sort((first, second) => second.createdAt - first.createdAt);
   return { rooms, nextCursor: null };
 }

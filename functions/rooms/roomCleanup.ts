@@ -4,7 +4,12 @@ import { FieldValue, type Firestore, Timestamp } from "firebase-admin/firestore"
 import { IDLE_TIMEOUT_MS, isStalePresence } from "@/domain/roomPresence";
 import { EMPTY_ROOM_TIMEOUT_MS, isEmptyPastTimeout, markClosed, removeParticipant } from "@/domain/rooms";
 import type { FunctionDependencies } from "@/functions/shared/dependencies";
-import { forEachDocument, parseDocument, parseOptionalDocument } from "@/functions/shared/documents";
+import {
+  deleteDocuments,
+  forEachDocument,
+  parseDocument,
+  parseOptionalDocument,
+} from "@/functions/shared/documents";
 import type { Room } from "@/types/room";
 import { roomPresenceSchema } from "@/types/roomPresence";
 
@@ -14,7 +19,7 @@ import { changeRoom } from "./roomDocuments";
 const CLOSED_ROOM_RETENTION_MS = millisecondsInDay;
 
 function deleteChat(firestore: Firestore, roomId: string): Promise<void> {
-  return forEachDocument(firestore.collection(`rooms/${roomId}/messages`), ({ ref }) => ref.delete());
+  return deleteDocuments(firestore.collection(`rooms/${roomId}/messages`));
 }
 
 /** The chat goes first, so a failure leaves the room for the next attempt to find. */
@@ -109,8 +114,6 @@ export async function purgeRooms(dependencies: FunctionDependencies, uid: string
   await forEachDocument(rooms.where("removedUserIds", "array-contains", uid), ({ ref }) =>
     ref.update({ removedUserIds: FieldValue.arrayRemove(uid) }),
   );
-  await forEachDocument(firestore.collectionGroup("messages").where("authorId", "==", uid), ({ ref }) =>
-    ref.delete(),
-  );
+  await deleteDocuments(firestore.collectionGroup("messages").where("authorId", "==", uid));
   await firestore.doc(`roomMemberships/${uid}`).delete();
 }

@@ -17,3 +17,8 @@ export function fetchAccount(
 export function isDeletedAccount(account: Account | null): boolean {
   return account === null || account.status === "deleted";
 }
+
+/** The server's counterpart of `canViewUser` in the security rules. */
+export async function canViewUser(firestore: Firestore, viewer: Account, uid: string): Promise<boolean> {
+  return !viewer.hiddenUserIds.includes(uid) && (await fetchAccount(firestore, uid))?.status === "active";
+}

@@ -72,3 +72,7 @@ export async function forEachDocument(
     );
   }
 }
+
+export function deleteDocuments(query: Query): Promise<void> {
+  return forEachDocument(query, ({ ref }) => ref.delete());
+}

@@ -13,8 +13,7 @@ import {
 } from "@/domain/sharedStreak";
 import { notifyUser } from "@/functions/notifications/notifyUser";
 import type { FunctionDependencies } from "@/functions/shared/dependencies";
-import { parseOptionalDocument } from "@/functions/shared/documents";
-import { profileSchema } from "@/types/profile";
+import { fetchProfile } from "@/functions/shared/users";
 
 import { fetchSharedStreak, writeSchedule, writeSharedStreak } from "./sharedStreakDocuments";
 import { fetchStreakMembers } from "./streakMembers";
@@ -44,8 +43,7 @@ async function notifyAtRisk(
   dependencies: FunctionDependencies,
   { recipientId, partnerId }: { recipientId: string; partnerId: string },
 ): Promise<void> {
-  const snapshot = await dependencies.firestore.doc(`profiles/${partnerId}`).get();
-  const partner = parseOptionalDocument(snapshot, profileSchema);
+  const partner = await fetchProfile(dependencies.firestore, partnerId);
   if (partner === null) return;
   await notifyUser(dependencies, {
     recipientId,

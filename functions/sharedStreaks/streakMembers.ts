@@ -1,12 +1,12 @@
 import type { Firestore, Transaction } from "firebase-admin/firestore";
 
-import { addDaysToDate, isSupportedTimeZone, toLocalDate } from "@/domain/calendar";
+import { addDaysToDate, toLocalDate } from "@/domain/calendar";
 import { getYear } from "@/domain/period";
+import { FALLBACK_TIME_ZONE, fetchSettings } from "@/functions/shared/users";
 import type { SharedStreak } from "@/types/sharedStreak";
 import type { StreakMember } from "@/domain/sharedStreak";
 import { parseOptionalDocument } from "@/functions/shared/documents";
 import type { LocalDate } from "@/types/common";
-import { settingsSchema } from "@/types/settings";
 import { yearlyTotalsSchema } from "@/types/userStats";
 
 function listYears(startDate: LocalDate, endDate: LocalDate): number[] {
@@ -20,15 +20,13 @@ async function fetchStreakMember(
   uid: string,
   years: number[],
 ): Promise<StreakMember> {
-  const [settingsSnapshot, ...yearSnapshots] = await transaction.getAll(
-    firestore.doc(`users/${uid}`),
-    ...years.map((year) => firestore.doc(`userStats/${uid}/yearlyTotals/${year}`)),
-  );
-  const settings = parseOptionalDocument(settingsSnapshot, settingsSchema);
+  const [settings, yearSnapshots] = await Promise.all([
+    fetchSettings(firestore, uid, transaction),
+    transaction.getAll(...years.map((year) => firestore.doc(`userStats/${uid}/yearlyTotals/${year}`))),
+  ]);
   return {
     uid,
-    // Security rules cannot detect a zone name that Intl rejects.
-    timeZone: settings !== null && isSupportedTimeZone(settings.timeZone) ? settings.timeZone : "UTC",
+    timeZone: settings?.timeZone ?? FALLBACK_TIME_ZONE,
     reminderTime: settings?.reminderTime ?? null,
     secondsByDate: Object.fromEntries(
       yearSnapshots.flatMap((snapshot) =>
