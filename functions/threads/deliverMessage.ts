@@ -5,8 +5,8 @@ import { notifyUsers } from "@/functions/notifications/notifyUser";
 import { fetchAccount, isDeletedAccount } from "@/functions/shared/accounts";
 import type { FunctionDependencies } from "@/functions/shared/dependencies";
 import { parseOptionalDocument } from "@/functions/shared/documents";
+import { fetchProfile } from "@/functions/shared/users";
 import { type Message, messageSchema } from "@/types/message";
-import { profileSchema } from "@/types/profile";
 import { readReceiptSchema, type Thread } from "@/types/thread";
 
 import { fetchThread, getMessageReference, getReceiptReference, getThreadReference } from "./threadDocuments";
@@ -48,11 +48,10 @@ async function notifyMembers(
   { senderId, text }: Message,
 ): Promise<void> {
   const { firestore } = dependencies;
-  const [recipientIds, senderSnapshot] = await Promise.all([
+  const [recipientIds, sender] = await Promise.all([
     listRecipientIds(firestore, thread, senderId),
-    firestore.doc(`profiles/${senderId}`).get(),
+    fetchProfile(firestore, senderId),
   ]);
-  const sender = parseOptionalDocument(senderSnapshot, profileSchema);
   if (sender === null) return;
   await notifyUsers(dependencies, {
     recipientIds,

@@ -1,15 +1,14 @@
-import { createHash } from "node:crypto";
-
 import type { DocumentReference, Firestore, Transaction } from "firebase-admin/firestore";
 
 import { selectRecentMessages, toRecentMessage } from "@/domain/threads";
-import { parseDocument, parseOptionalDocument } from "@/functions/shared/documents";
+import { fetchDocument, parseDocument } from "@/functions/shared/documents";
+import { hashKey } from "@/functions/shared/hash";
 import { type Message, messageSchema } from "@/types/message";
 import { MAX_RECENT_MESSAGE_COUNT, type Thread, threadSchema } from "@/types/thread";
 
 /** The same `key` gives the same id. The hash keeps uids out of the paths that receipts and reports store. */
 export function getThreadId(key: string): string {
-  return createHash("sha256").update(key).digest("hex").slice(0, 32);
+  return hashKey(key).slice(0, 32);
 }
 
 export function getThreadReference(firestore: Firestore, threadId: string): DocumentReference {
@@ -24,13 +23,12 @@ export function getReceiptReference(firestore: Firestore, threadId: string, uid:
   return firestore.doc(`users/${uid}/threadReadReceipts/${threadId}`);
 }
 
-export async function fetchThread(
+export function fetchThread(
   firestore: Firestore,
   threadId: string,
   transaction?: Transaction,
 ): Promise<Thread | null> {
-  const reference = getThreadReference(firestore, threadId);
-  return parseOptionalDocument(await (transaction?.get(reference) ?? reference.get()), threadSchema);
+  return fetchDocument(getThreadReference(firestore, threadId), threadSchema, transaction);
 }
 
 /** Recomputes `recentMessages` from the stored messages, without those that the caller is about to delete. */
