@@ -23,7 +23,7 @@ function BlockCard({ block }: { block: Block }) {
       <ListRow
         leading={<Avatar id={block.blockedId} name={block.displayName} />}
         title={block.displayName}
-        subtitle={`@${block.handle}`}
+        subtitle={block.handle && `@${block.handle}`}
         subtitleLineCount={1}
         trailing={
           <Button
