@@ -17,7 +17,8 @@ setGlobalOptions({ secrets: [smtpUrl] });
 
 const app = initializeApp();
 const bucket = getStorage(app).bucket();
-const { PASSKEY_DOMAIN, PASSKEY_ANDROID_ORIGINS } = process.env;
+const passkeyDomain = process.env.PASSKEY_DOMAIN;
+const passkeyAndroidOrigins = process.env.PASSKEY_ANDROID_ORIGINS?.split(",") ?? [];
 
 export = createFunctions({
   firestore: getFirestore(app),
@@ -34,10 +35,10 @@ export = createFunctions({
       return url;
     },
   },
-  passkeyConfig: PASSKEY_DOMAIN
+  passkeyConfig: passkeyDomain
     ? {
-        relyingPartyId: PASSKEY_DOMAIN,
-        allowedOrigins: [`https://${PASSKEY_DOMAIN}`, ...(PASSKEY_ANDROID_ORIGINS?.split(",") ?? [])],
+        relyingPartyId: passkeyDomain,
+        allowedOrigins: [`https://${passkeyDomain}`, ...passkeyAndroidOrigins],
       }
     : null,
 });
