@@ -14,7 +14,6 @@ export const colors = {
   accentLight: "#f0d878",
   accentDim: "#6f5c21",
   accentFill: "#232016",
-  accentFillPressed: "#302c1c",
   cardBorder: "rgba(212, 175, 55, 0.15)",
   featuredBorder: "rgba(212, 175, 55, 0.35)",
   buttonBorder: "rgba(212, 175, 55, 0.48)",

@@ -4,7 +4,7 @@ import type { PracticeSummary } from "@/types/userStats";
 
 import { EMPTY_STREAK, extendStreak, isPracticedDay } from "./streak";
 
-export const EMPTY_PRACTICE_SUMMARY: PracticeSummary = {
+const EMPTY_PRACTICE_SUMMARY: PracticeSummary = {
   streak: EMPTY_STREAK,
   totalDurationSec: 0,
   practicedDayCount: 0,

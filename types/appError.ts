@@ -16,7 +16,6 @@ export const errorReasonSchema = z.enum([
   "passkeyLimitReached",
   "swapLimitReached",
   "storageFull",
-  "fileTooLarge",
   "notBuddies",
   "buddyLimitReached",
   "otherBuddyLimitReached",

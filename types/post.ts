@@ -20,7 +20,6 @@ const postFields = {
 };
 
 export const recordingPreviewSchema = recordingSchema.pick({ kind: true, durationSec: true, levels: true });
-export type RecordingPreview = z.infer<typeof recordingPreviewSchema>;
 
 export const winSchema = z.object({
   ...postFields,

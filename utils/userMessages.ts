@@ -16,7 +16,6 @@ const USER_MESSAGES: Record<ErrorReason, string> = {
   passkeyLimitReached: "You have as many passkeys as an account can hold. Remove one first.",
   swapLimitReached: "That’s all three swaps for today. A new Spark comes tomorrow.",
   storageFull: "Your phone is out of space. Free some up and try again.",
-  fileTooLarge: "That file is too large to keep.",
   notBuddies: "You need to be buddies first.",
   buddyLimitReached: "You’ve reached the limit of 500 buddies.",
   otherBuddyLimitReached: "They can’t add more buddies right now.",

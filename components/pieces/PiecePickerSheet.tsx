@@ -20,7 +20,6 @@ type PiecePickerSheetProps = {
   isOpen: boolean;
   /** Also runs after `onSelect`. */
   onClose: () => void;
-  onClosed?: () => void;
   title?: string;
   /** Null marks "No piece". Without it, nothing is marked. */
   selectedPieceId?: string | null;
@@ -31,7 +30,6 @@ type PiecePickerSheetProps = {
 export function PiecePickerSheet({
   isOpen,
   onClose,
-  onClosed,
   title = "Choose a piece",
   selectedPieceId,
   onSelect,
@@ -50,7 +48,6 @@ export function PiecePickerSheet({
   function resetSheet(): void {
     setQuery("");
     setIsCreating(false);
-    onClosed?.();
   }
 
   if (isCreating) {

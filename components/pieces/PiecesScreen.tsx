@@ -59,7 +59,6 @@ export function PiecesScreen() {
         getItemType={(row) => row.kind}
         renderItem={renderRow}
         maintainVisibleContentPosition={LIST_POSITION}
-        onRetry={clearQuery}
         emptyState={
           pieces.length > 0 ? (
             <EmptyState

@@ -45,7 +45,6 @@ export function SessionPickerSheet({
       <List
         items={sessions}
         getKey={(session) => session.id}
-        onRetry={onClose}
         renderItem={(session) => (
           <SessionOption
             session={session}

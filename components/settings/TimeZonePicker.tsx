@@ -58,7 +58,6 @@ export function TimeZonePicker({ value, onSelect }: TimeZonePickerProps) {
             message="Try your country or a larger city nearby."
           />
         }
-        onRetry={() => setQuery("")}
       />
     </>
   );

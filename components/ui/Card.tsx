@@ -11,7 +11,6 @@ type CardProps = ViewProps & {
   paddingVertical?: Spacing;
   /** Makes the card one control. Screen readers cannot reach controls nested in it. */
   onPress?: () => void;
-  onLongPress?: () => void;
 };
 
 export function Card({
@@ -19,7 +18,6 @@ export function Card({
   gap = "md",
   paddingVertical = variant === "inset" ? "md" : "lg",
   onPress,
-  onLongPress,
   style,
   children,
   ...props
@@ -41,7 +39,7 @@ export function Card({
     );
   }
   return (
-    <PressableScale {...props} onPress={() => onPress()} onLongPress={onLongPress} style={cardStyle}>
+    <PressableScale {...props} onPress={() => onPress()} style={cardStyle}>
       {fill}
       {children}
     </PressableScale>

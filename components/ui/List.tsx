@@ -9,7 +9,7 @@ import { colors, layout, spacing } from "@/constants/designTokens";
 
 type ListProps<Item> = Pick<
   FlashListProps<Item>,
-  "getItemType" | "extraData" | "onScroll" | "maintainVisibleContentPosition" | "onStartReached"
+  "getItemType" | "onScroll" | "maintainVisibleContentPosition" | "onStartReached"
 > & {
   items: readonly Item[];
   renderItem: (item: Item, index: number) => ReactElement | null;

@@ -12,18 +12,16 @@ type StackHeaderProps = {
   subtitle?: string | null;
   /** An IconButton or a text Button at the right edge. */
   action?: ReactNode;
-  /** Replaces the default back navigation. */
-  onBack?: () => void;
 };
 
-export function StackHeader({ title, subtitle, action, onBack }: StackHeaderProps) {
+export function StackHeader({ title, subtitle, action }: StackHeaderProps) {
   // The left side takes the action's width, which keeps the title centered.
   const [sideWidth, setSideWidth] = useState<number>(controlSizes.touchTarget);
 
   return (
     <Row gap="sm" style={styles.header}>
       <View style={{ width: sideWidth }}>
-        <BackButton onPress={onBack} />
+        <BackButton />
       </View>
       <Column isFlexible>
         {title ? (

@@ -34,7 +34,7 @@ const offersSchema = z.object({
 export async function createAccountStores({ loadStore }: UserScope) {
   const [onboardingDraft, offers] = await Promise.all([
     loadStore("onboarding", onboardingDraftSchema, EMPTY_ONBOARDING_DRAFT),
-    loadStore("dismissals", offersSchema, { isPasskeyOffered: false, declinedTimeZone: null }),
+    loadStore("offers", offersSchema, { isPasskeyOffered: false, declinedTimeZone: null }),
   ]);
   return { onboardingDraft, offers };
 }

@@ -15,7 +15,7 @@ const feedCacheSchema = z.object({
 });
 
 export async function createFeedStore(context: StoreContext & { timer: TimerStore }) {
-  const cache = await context.loadStore("cache/queries", feedCacheSchema, { items: [], hasBuddies: null });
+  const cache = await context.loadStore("cache/feed", feedCacheSchema, { items: [], hasBuddies: null });
 
   return {
     cache,
