@@ -10,6 +10,7 @@ import { SkeletonRows } from "@/components/ui/SkeletonRows";
 import { TabHeader } from "@/components/ui/TabHeader";
 import { useServices } from "@/context/ServicesContext";
 import { useStores } from "@/context/StoresContext";
+import { useAction } from "@/hooks/useAction";
 import { useIsOnline } from "@/hooks/useConnection";
 
 /** Renders `children` once the account is active, onboarded and cached on this phone. */
@@ -20,7 +21,8 @@ export function AccountGate({ children }: { children: ReactNode }) {
   const isAccountInactive = useStore(connection, (state) => state.isAccountInactive);
   const isDeleted = useStore(accountDeletion.isDeleted);
   const isOnline = useIsOnline();
-  const signOutAction = { label: "Sign out", onPress: () => void api.auth.signOut() };
+  const signOut = useAction(() => api.auth.signOut());
+  const signOutAction = { label: "Sign out", onPress: () => signOut.mutate() };
 
   // The sign-out that follows a deletion is under way.
   if (isDeleted) return null;

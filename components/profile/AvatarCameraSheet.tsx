@@ -3,6 +3,7 @@ import CameraOff from "lucide-react-native/icons/camera-off";
 import { PermissionDeniedState } from "@/components/ui/PermissionDeniedState";
 import { Sheet } from "@/components/ui/Sheet";
 import { useServices } from "@/context/ServicesContext";
+import { useAction } from "@/hooks/useAction";
 
 import { AvatarCamera } from "./AvatarCamera";
 
@@ -14,7 +15,7 @@ type AvatarCameraSheetProps = {
 };
 
 export function AvatarCameraSheet({ isOpen, hasPermission, onClose, onConfirm }: AvatarCameraSheetProps) {
-  const { device } = useServices();
+  const openSettings = useAction(useServices().device.openSettings);
 
   return (
     <Sheet isOpen={isOpen} onClose={onClose} title="Take a photo">
@@ -32,7 +33,7 @@ export function AvatarCameraSheet({ isOpen, hasPermission, onClose, onConfirm }:
           message="Allow the camera in Settings to take a profile photo, or choose one from your library."
           onOpenSettings={() => {
             onClose();
-            void device.openSettings();
+            openSettings.mutate();
           }}
         />
       )}

@@ -7,7 +7,9 @@ import { useStores } from "@/context/StoresContext";
 import { listMessageRows } from "@/domain/messageRows";
 import { useSettings } from "@/hooks/usePracticeLog";
 import { useWindowSubscription } from "@/hooks/useWindowSubscription";
+import type { UnsentMessage } from "@/types/message";
 import type { Observer } from "@/types/observer";
+import { logRejection } from "@/utils/logRejection";
 
 import { useMarkAsRead } from "./useMarkAsRead";
 import { useMessageFilter } from "./useMessageFilter";
@@ -35,7 +37,8 @@ export function useMessages(threadId: string) {
 
   // A send can commit after its timeout, or just before the app is killed.
   useEffect(() => {
-    void messageStore.removeMessages((unsent) => messages?.some(({ id }) => id === unsent.id) ?? false);
+    const isCommitted = (unsent: UnsentMessage) => messages?.some(({ id }) => id === unsent.id) ?? false;
+    logRejection(messageStore.removeMessages(isCommitted), "removing committed messages from the outbox");
   }, [messageStore, messages]);
 
   const rows = useMemo(

@@ -1,6 +1,7 @@
 import { useEffect, useState } from "react";
 
 import { useServices } from "@/context/ServicesContext";
+import { logRejection } from "@/utils/logRejection";
 
 /**
  * Claims the audio session for as long as the caller is mounted. The camera opens the microphone as soon as its
@@ -14,11 +15,11 @@ export function useCameraSession(): boolean {
     const claim = audio.claimSession("videoRecording");
     // The camera sets an audio mode of its own, so it can still record after a failed claim.
     void Promise.allSettled([claim]).then(() => setIsSettled(true));
-    return () => {
-      claim
-        .then((release) => release())
-        .catch((error: unknown) => console.warn("claiming or releasing the audio session failed", error));
-    };
+    return () =>
+      logRejection(
+        claim.then((release) => release()),
+        "claiming or releasing the audio session",
+      );
   }, [audio]);
 
   return isSettled;

@@ -10,6 +10,7 @@ import { useToday } from "@/hooks/useToday";
 import { findSparkEntry } from "@/stores/spark/createSparkStore";
 import type { Observer } from "@/types/observer";
 import type { Spark } from "@/types/spark";
+import { logRejection } from "@/utils/logRejection";
 
 /** Today's Spark. Until the server has answered, and offline, the phone generates it, so it is never absent. */
 export function useDailySpark(): Spark {
@@ -35,11 +36,11 @@ export function useDailySpark(): Spark {
   );
 
   useEffect(() => {
-    if (serverSpark) void sparkStore.applyServerSpark(serverSpark);
+    if (serverSpark) logRejection(sparkStore.applyServerSpark(serverSpark), "applyServerSpark");
   }, [sparkStore, serverSpark]);
 
   useEffect(() => {
-    if (serverSpark === null) void sparkStore.addGeneratedSpark(spark);
+    if (serverSpark === null) logRejection(sparkStore.addGeneratedSpark(spark), "addGeneratedSpark");
   }, [sparkStore, serverSpark, spark]);
 
   return spark;

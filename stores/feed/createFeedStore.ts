@@ -3,6 +3,7 @@ import { z } from "zod";
 import type { StoreContext } from "@/stores/storeContext";
 import type { TimerStore } from "@/stores/timer/createTimerStore";
 import { feedItemSchema } from "@/types/feed";
+import { logRejection } from "@/utils/logRejection";
 
 import { publishPracticingNow } from "./publishPracticingNow";
 
@@ -22,9 +23,10 @@ export async function createFeedStore(context: StoreContext & { timer: TimerStor
 
     /** A failed write costs only the offline copy, so it does not reach the user. */
     updateCache(changes: Partial<z.infer<typeof feedCacheSchema>>): void {
-      cache
-        .update((state) => ({ ...state, ...changes }))
-        .catch((error: unknown) => console.warn("updating the feed cache failed", error));
+      logRejection(
+        cache.update((state) => ({ ...state, ...changes })),
+        "updating the feed cache",
+      );
     },
 
     withdrawPracticingNow: publishPracticingNow(context),

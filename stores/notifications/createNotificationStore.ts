@@ -4,6 +4,7 @@ import { createDerivedStore, type ReadonlyStore } from "@/stores/readonlyStore";
 import type { StoreContext } from "@/stores/storeContext";
 import type { TimerStore } from "@/stores/timer/createTimerStore";
 import type { NotificationPermission } from "@/types/notification";
+import { logRejection } from "@/utils/logRejection";
 
 import { startPushTokenSync } from "./pushTokenSync";
 import { startReminderSync } from "./reminderSync";
@@ -29,7 +30,7 @@ export async function createNotificationStore(context: StoreContext & { timer: T
 
   context.onDispose(
     appState.subscribe((isForeground) => {
-      if (isForeground) void refreshState();
+      if (isForeground) logRejection(refreshState(), "refreshing the notification permission");
     }),
   );
   context.onDispose(pushGateway.onReceive(() => ({ showsBanner: !isTimerRunning.getState() })));

@@ -2,6 +2,7 @@ import type { ReadonlyStore } from "@/stores/readonlyStore";
 import { createSerialExecutor } from "@/stores/serialExecutor";
 import type { StoreContext } from "@/stores/storeContext";
 import type { NotificationPermission } from "@/types/notification";
+import { logRejection } from "@/utils/logRejection";
 
 /** Registers the device's token with the server while the permission is granted. It never shows the prompt. */
 export function startPushTokenSync(
@@ -54,9 +55,7 @@ export function startPushTokenSync(
 
   onDispose(() => {
     // Not awaited: on Android it waits for the network.
-    device.pushGateway
-      .unregister()
-      .catch((error: unknown) => console.warn("pushGateway.unregister failed", error));
+    logRejection(device.pushGateway.unregister(), "pushGateway.unregister");
   });
   onDispose(permission.subscribe(() => void syncToken()));
   onDispose(connection.subscribe(() => void syncToken()));

@@ -3,6 +3,8 @@ import { z } from "zod";
 import { addDaysToDate, toLocalDate } from "@/domain/calendar";
 import { applyWrites } from "@/domain/overlay";
 import { createTotalsArchive } from "@/domain/practiceTotals";
+import type { PersistedStore } from "@/stores/persistedStore";
+import type { UserScope } from "@/stores/userScope";
 import { localDateSchema, type Unsubscribe } from "@/types/common";
 import type { Observer } from "@/types/observer";
 import type { PendingWrite } from "@/types/pendingWrite";
@@ -13,9 +15,7 @@ import { sessionSchema } from "@/types/session";
 import { settingsSchema } from "@/types/settings";
 import { totalsArchiveSchema } from "@/types/totalsArchive";
 import { userStatsSchema } from "@/types/userStats";
-
-import type { PersistedStore } from "@/stores/persistedStore";
-import type { UserScope } from "@/stores/userScope";
+import { logRejection } from "@/utils/logRejection";
 
 export const CACHED_DAY_COUNT = 90;
 export const CACHED_RECORDING_COUNT = 200;
@@ -48,7 +48,11 @@ export async function createServerCache({ services, uid, loadStore, keepSubscrib
     subscribe: (uid: string, observer: Observer<Value>) => Unsubscribe,
   ): void {
     keepSubscribed<Value>((observer) => subscribe(uid, observer), {
-      onValue: (state) => void store.update(() => state),
+      onValue: (state) =>
+        logRejection(
+          store.update(() => state),
+          "caching a snapshot",
+        ),
     });
   }
 

@@ -4,6 +4,7 @@ import type { ReleaseAudio } from "@/device/audio/audioSession";
 import type { MediaPlayer, PlayerStatus } from "@/device/recording/mediaPlayer";
 import type { UserScope } from "@/stores/userScope";
 import type { RecordingKind } from "@/types/recording";
+import { logRejection } from "@/utils/logRejection";
 
 export interface PlaybackRequest {
   /** Identifies the control that shows this playback. */
@@ -39,9 +40,8 @@ export function createPlaybackStore({ services: { device }, onDispose }: UserSco
   let claim: Promise<ReleaseAudio> | null = null;
 
   function releaseClaim(): void {
-    claim
-      ?.then((release) => release())
-      .catch((error: unknown) => console.warn("releasing the audio session failed", error));
+    const releasing = claim?.then((release) => release());
+    if (releasing) logRejection(releasing, "releasing the audio session");
     claim = null;
   }
 

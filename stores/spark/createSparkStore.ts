@@ -4,6 +4,7 @@ import { createSerialExecutor } from "@/stores/serialExecutor";
 import type { StoreContext } from "@/stores/storeContext";
 import type { LocalDate } from "@/types/common";
 import { type Spark, sparkSchema, type SparkStatus } from "@/types/spark";
+import { logRejection } from "@/utils/logRejection";
 
 /** A session that starts before midnight can still complete the previous date's Spark. */
 const RETAINED_DATE_COUNT = 2;
@@ -71,7 +72,7 @@ export async function createSparkStore({
     const sessions = practiceLog.sessions.getState();
     for (const { spark } of store.getState()) {
       if (spark.status === "accepted" && sessions.some(({ sparkId }) => sparkId === spark.date)) {
-        void setStatus(spark, "done");
+        logRejection(setStatus(spark, "done"), "completing a Spark");
       }
     }
   }
