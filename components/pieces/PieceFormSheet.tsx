@@ -1,5 +1,5 @@
 import { Sheet } from "@/components/ui/Sheet";
-import { useGuardedClose } from "@/hooks/pieces/useGuardedClose";
+import { useGuardedClose } from "@/hooks/useGuardedClose";
 import type { Piece } from "@/types/piece";
 
 import { PieceForm } from "./PieceForm";

@@ -9,7 +9,7 @@ import { List } from "@/components/ui/List";
 import { SearchField } from "@/components/ui/SearchField";
 import { Sheet } from "@/components/ui/Sheet";
 import { searchPieces } from "@/domain/pieceSearch";
-import { useGuardedClose } from "@/hooks/pieces/useGuardedClose";
+import { useGuardedClose } from "@/hooks/useGuardedClose";
 import { usePieces } from "@/hooks/usePracticeLog";
 import { formatPieceDetails } from "@/utils/formatPiece";
 

@@ -1,12 +1,12 @@
 import { Redirect } from "expo-router";
 import AudioLines from "lucide-react-native/icons/audio-lines";
 
-import { navigateBack } from "@/components/ui/BackButton";
 import { Button } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { List } from "@/components/ui/List";
 import { Screen } from "@/components/ui/Screen";
 import { StackHeader } from "@/components/ui/StackHeader";
+import { navigateBack } from "@/hooks/navigateBack";
 import { useRecordingActions } from "@/hooks/recordings/useRecordingActions";
 import { useRecordings } from "@/hooks/recordings/useRecordings";
 import { usePiece, useRecentSessions } from "@/hooks/usePracticeLog";

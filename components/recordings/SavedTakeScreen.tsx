@@ -3,7 +3,6 @@ import Info from "lucide-react-native/icons/info";
 import { useState } from "react";
 import { StyleSheet } from "react-native";
 
-import { navigateBack } from "@/components/ui/BackButton";
 import { Banner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
 import { Column } from "@/components/ui/Column";
@@ -13,6 +12,7 @@ import { Screen } from "@/components/ui/Screen";
 import { StackHeader } from "@/components/ui/StackHeader";
 import { Text } from "@/components/ui/Text";
 import { spacing } from "@/constants/designTokens";
+import { navigateBack } from "@/hooks/navigateBack";
 import { usePiece } from "@/hooks/usePracticeLog";
 import type { Take } from "@/stores/recordings/captureTake";
 import type { Recording } from "@/types/recording";

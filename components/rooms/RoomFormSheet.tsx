@@ -1,7 +1,7 @@
 import { useRef } from "react";
 
 import { Sheet } from "@/components/ui/Sheet";
-import { useGuardedClose } from "@/hooks/pieces/useGuardedClose";
+import { useGuardedClose } from "@/hooks/useGuardedClose";
 import type { Room } from "@/types/room";
 
 import { RoomForm } from "./RoomForm";

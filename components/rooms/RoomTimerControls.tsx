@@ -10,10 +10,10 @@ import { Button } from "@/components/ui/Button";
 import { Row } from "@/components/ui/Row";
 import { useServices } from "@/context/ServicesContext";
 import { useStores } from "@/context/StoresContext";
-import { useKeepRoomAwake } from "@/hooks/rooms/useRoom";
 import { useRunControls } from "@/hooks/timer/useRunControls";
 import { useTimerRun, useTimerSetup } from "@/hooks/timer/useTimer";
 import { useAction } from "@/hooks/useAction";
+import { useKeepScreenAwake } from "@/hooks/useKeepScreenAwake";
 
 /** The timer is local, so these work offline too. */
 export function RoomTimerControls() {
@@ -25,7 +25,7 @@ export function RoomTimerControls() {
   const start = useAction(() => timer.start(), { onSuccess: () => haptics.playLightImpact() });
   const selectPiece = useAction((pieceId: string | null) => timer.prefillSetup({ pieceId }));
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  useKeepRoomAwake(run?.paused === false);
+  useKeepScreenAwake("room", run?.paused === false);
 
   if (run !== null) {
     return (

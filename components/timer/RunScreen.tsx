@@ -14,8 +14,8 @@ import { Screen } from "@/components/ui/Screen";
 import { Text } from "@/components/ui/Text";
 import { spacing } from "@/constants/designTokens";
 import { useFullScreen } from "@/hooks/timer/useFullScreen";
-import { useKeepScreenAwake } from "@/hooks/timer/useKeepScreenAwake";
 import { useTimerSetup } from "@/hooks/timer/useTimer";
+import { useKeepScreenAwake } from "@/hooks/useKeepScreenAwake";
 import { usePiece } from "@/hooks/usePracticeLog";
 import type { TimerRun } from "@/types/timer";
 import { NO_PIECE_TITLE } from "@/utils/labels";
@@ -27,7 +27,7 @@ export function RunScreen({ run }: { run: TimerRun }) {
   const { pieceId, goal, targetMin } = useTimerSetup();
   const piece = usePiece(pieceId);
   const { isFullScreen, toggleFullScreen } = useFullScreen();
-  useKeepScreenAwake(!run.paused);
+  useKeepScreenAwake("timer", !run.paused);
 
   const header = (
     <Row gap="md" paddingVertical="xs" style={styles.header}>

@@ -1,16 +1,10 @@
-import { router } from "expo-router";
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import { StyleSheet } from "react-native";
 
 import { Icon } from "@/components/ui/Icon";
 import { PressableScale } from "@/components/ui/PressableScale";
 import { controlSizes, spacing } from "@/constants/designTokens";
-
-/** A screen that was opened by a link or a notification has no history, so it returns to Home. */
-export function navigateBack(): void {
-  if (router.canGoBack()) router.back();
-  else router.replace("/");
-}
+import { navigateBack } from "@/hooks/navigateBack";
 
 export function BackButton({ onPress = navigateBack }: { onPress?: () => void }) {
   return (

@@ -7,6 +7,7 @@ import { useStores } from "@/context/StoresContext";
 import { useToast } from "@/context/ToastContext";
 import { editSession } from "@/domain/sessionEdit";
 import { useAction } from "@/hooks/useAction";
+import { useConfirmDiscard } from "@/hooks/useConfirmDiscard";
 import { useSettings } from "@/hooks/usePracticeLog";
 import type { Session } from "@/types/session";
 import { type SessionEntry, sessionFormSchema, type SessionFormValues } from "@/types/sessionForm";
@@ -23,6 +24,7 @@ export function useSessionEditor(session: Session, onClose: () => void) {
   const { timeZone } = useSettings();
   const showToast = useToast();
   const confirm = useConfirm();
+  const confirmDiscard = useConfirmDiscard();
   const {
     control,
     handleSubmit,
@@ -51,15 +53,7 @@ export function useSessionEditor(session: Session, onClose: () => void) {
   });
 
   async function requestClose(): Promise<void> {
-    const canClose =
-      !isDirty ||
-      (await confirm({
-        title: "Discard your changes?",
-        confirmLabel: "Discard",
-        cancelLabel: "Keep editing",
-        isDestructive: true,
-      }));
-    if (canClose) onClose();
+    if (!isDirty || (await confirmDiscard())) onClose();
   }
 
   return {

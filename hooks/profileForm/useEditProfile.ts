@@ -1,9 +1,9 @@
 import { useQueryClient } from "@tanstack/react-query";
-import { router } from "expo-router";
 import { useEffect } from "react";
 
 import { useServices } from "@/context/ServicesContext";
 import { useToast } from "@/context/ToastContext";
+import { navigateBack } from "@/hooks/navigateBack";
 import { useDiscardGuard } from "@/hooks/useDiscardGuard";
 import { useOwnProfile } from "@/hooks/usePracticeLog";
 import { getProfileQuery } from "@/hooks/useProfile";
@@ -30,9 +30,7 @@ export function useEditProfile() {
 
   // It leaves from an effect, because the guard is lifted only by the render after the save.
   useEffect(() => {
-    if (!save.isSuccess) return;
-    if (router.canGoBack()) router.back();
-    else router.replace("/profile");
+    if (save.isSuccess) navigateBack("/profile");
   }, [save.isSuccess]);
 
   return {

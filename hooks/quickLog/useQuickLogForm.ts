@@ -1,5 +1,4 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { router } from "expo-router";
 import { useEffect, useState } from "react";
 import { useForm } from "react-hook-form";
 
@@ -7,6 +6,7 @@ import { useServices } from "@/context/ServicesContext";
 import { useStores } from "@/context/StoresContext";
 import { useToast } from "@/context/ToastContext";
 import { createManualSession } from "@/domain/sessions";
+import { navigateBack } from "@/hooks/navigateBack";
 import { useAction } from "@/hooks/useAction";
 import { useDiscardGuard } from "@/hooks/useDiscardGuard";
 import { useSettings } from "@/hooks/usePracticeLog";
@@ -53,9 +53,7 @@ export function useQuickLogForm() {
 
   // Leaving waits for the render that turns the discard confirmation off.
   useEffect(() => {
-    if (!save.isSuccess) return;
-    if (router.canGoBack()) router.back();
-    else router.replace("/");
+    if (save.isSuccess) navigateBack();
   }, [save.isSuccess]);
 
   return {

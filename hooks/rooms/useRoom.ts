@@ -1,8 +1,7 @@
-import { router, useFocusEffect, usePathname } from "expo-router";
-import { useCallback, useEffect } from "react";
+import { router, usePathname } from "expo-router";
+import { useEffect } from "react";
 import { useStore } from "zustand";
 
-import { useServices } from "@/context/ServicesContext";
 import { useStores } from "@/context/StoresContext";
 import { useToast } from "@/context/ToastContext";
 import type { RoomState } from "@/stores/room/createRoomStore";
@@ -20,14 +19,6 @@ export function useRoomState(): RoomState {
 /** The room that the user is in, with its current name. */
 export function useJoinedRoom(): RoomReference | null {
   return useStore(useStores().room, (state) => state.joinedRoom && (state.room ?? state.joinedRoom));
-}
-
-/** Keeps the screen on while `isRunning` and the room is the visible route. */
-export function useKeepRoomAwake(isRunning: boolean): void {
-  const { keepAwake } = useServices().device;
-  useFocusEffect(
-    useCallback(() => (isRunning ? keepAwake.acquire("room") : undefined), [isRunning, keepAwake]),
-  );
 }
 
 /** Announces a removal or a closure on every screen but the room's own, which shows it in place. */

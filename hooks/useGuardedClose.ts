@@ -1,6 +1,6 @@
 import { useState } from "react";
 
-import { useConfirmDiscard } from "@/hooks/useConfirmDiscard";
+import { useConfirmDiscard } from "./useConfirmDiscard";
 
 /** `requestClose` calls `onClose`, after a confirmation if the form has reported unsaved input through `setIsDirty`. */
 export function useGuardedClose(onClose: () => void) {
