@@ -4,7 +4,7 @@ import { useStore } from "zustand";
 
 import { useStores } from "@/context/StoresContext";
 import { useToast } from "@/context/ToastContext";
-import type { RoomState } from "@/stores/room/createRoomStore";
+import type { RoomState } from "@/stores/rooms/createRoomStore";
 import type { RoomReference } from "@/types/room";
 import { formatRoomExit } from "@/utils/formatRoom";
 
