@@ -88,7 +88,7 @@ export function BuddiesScreen() {
         renderItem={renderRow}
         emptyState={renderEmptyState()}
         isLoading={!isLoaded && isOnline}
-        maintainVisibleContentPosition={{ disabled: true }}
+        scrollAnchor="none"
       />
     </Screen>
   );

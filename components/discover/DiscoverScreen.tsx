@@ -59,7 +59,7 @@ export function DiscoverScreen() {
       )}
       <List
         ref={listRef}
-        maintainVisibleContentPosition={{ disabled: true }}
+        scrollAnchor="none"
         items={shownMusicians}
         getKey={({ profile }) => profile.id}
         renderItem={(musician) => <MusicianCard musician={musician} searchText={text} />}

@@ -26,9 +26,6 @@ import { PostCard } from "./PostCard";
 import { PostMenu } from "./PostMenu";
 import { PracticingNowCard } from "./PracticingNowCard";
 
-// Rows are added at the top only on request or for the user's own post, which should then come into view.
-const SCROLL_ANCHORING = { disabled: true };
-
 function DateDivider({ date }: { date: LocalDate }) {
   return <Divider label={formatRelativeDate(date, useToday())} />;
 }
@@ -65,7 +62,7 @@ export function FeedScreen() {
           renderItem={renderRow}
           getKey={(row) => row.id}
           getItemType={(row) => (row.kind === "post" ? row.post.kind : row.kind)}
-          maintainVisibleContentPosition={SCROLL_ANCHORING}
+          scrollAnchor="none"
           header={
             <Column gap="md">
               <ComposerLink />

@@ -13,9 +13,6 @@ import { GroupHeading } from "./GroupHeading";
 import { SessionCard } from "./SessionCard";
 import { SessionEditSheet } from "./SessionEditSheet";
 
-// A restored or moved session may join at the top, where the list must not scroll past it.
-const LIST_POSITION = { disabled: true };
-
 type SessionListProps = {
   /** Null lists every session. */
   pieceId: string | null;
@@ -53,7 +50,7 @@ export function SessionList({ pieceId, header, emptyState }: SessionListProps) {
         getKey={(row) => row.id}
         getItemType={(row) => row.kind}
         renderItem={renderRow}
-        maintainVisibleContentPosition={LIST_POSITION}
+        scrollAnchor="none"
         skeleton={<SkeletonRows hasAvatar={false} />}
         emptyState={emptyState}
       />

@@ -51,7 +51,7 @@ export function BuddyPicker({ renderBuddy }: { renderBuddy: (profile: Profile) =
         renderItem={renderBuddy}
         emptyState={renderEmptyState()}
         isLoading={!isLoaded && isOnline}
-        maintainVisibleContentPosition={{ disabled: true }}
+        scrollAnchor="none"
       />
     </>
   );

@@ -7,7 +7,7 @@ import { Button } from "@/components/ui/Button";
 import { Column } from "@/components/ui/Column";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { ErrorState } from "@/components/ui/ErrorState";
-import { List } from "@/components/ui/List";
+import { END_THRESHOLD, List } from "@/components/ui/List";
 import type { MessageRow } from "@/domain/messageRows";
 import { useMessages } from "@/hooks/messages/useMessages";
 import { useIsOnline } from "@/hooks/useConnection";
@@ -20,10 +20,6 @@ import { MessageSkeleton } from "./MessageSkeleton";
 import { OfflineState } from "./OfflineState";
 import { SentMessage } from "./SentMessage";
 import { UnsentMessage } from "./UnsentMessage";
-
-/** Within this fraction of its height from the end, the list follows new messages and the keyboard. */
-const END_THRESHOLD = 0.2;
-const SCROLL_BEHAVIOR = { startRenderingFromBottom: true, autoscrollToBottomThreshold: END_THRESHOLD };
 
 function isNearEnd({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent): boolean {
   const distance = contentSize.height - layoutMeasurement.height - contentOffset.y;
@@ -95,7 +91,7 @@ export function MessageList({ thread }: { thread: Thread }) {
         onScroll={({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) => {
           isNearEndRef.current = isNearEnd(nativeEvent);
         }}
-        maintainVisibleContentPosition={SCROLL_BEHAVIOR}
+        scrollAnchor="end"
       />
       <MessageMenu threadId={thread.id} message={selectedMessage} onClose={() => setSelectedMessage(null)} />
     </Column>

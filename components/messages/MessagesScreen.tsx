@@ -63,7 +63,7 @@ export function MessagesScreen() {
         onRetry={retry}
         onLoadMore={hasMore && isOnline ? loadMore : undefined}
         isLoadingMore={isLoadingMore && isOnline}
-        maintainVisibleContentPosition={{ disabled: true }}
+        scrollAnchor="none"
       />
     </Screen>
   );

@@ -20,9 +20,6 @@ import { PIECE_STATUS_LABELS } from "@/utils/labels";
 import { PieceCard } from "./PieceCard";
 import { PieceFormSheet } from "./PieceFormSheet";
 
-// A new piece or search result belongs at the top, where the list must not scroll past it.
-const LIST_POSITION = { disabled: true };
-
 export function PiecesScreen() {
   const pieces = usePieces();
   const today = useToday();
@@ -58,7 +55,7 @@ export function PiecesScreen() {
         getKey={(row) => row.id}
         getItemType={(row) => row.kind}
         renderItem={renderRow}
-        maintainVisibleContentPosition={LIST_POSITION}
+        scrollAnchor="none"
         emptyState={
           pieces.length > 0 ? (
             <EmptyState

@@ -41,7 +41,7 @@ export function AttachRecordingScreen({ sessionId }: { sessionId: string | null 
         {...pagingProps}
         items={recordings}
         getKey={(recording) => recording.id}
-        maintainVisibleContentPosition={{ disabled: true }}
+        scrollAnchor="none"
         renderItem={(recording) => (
           <RecordingOption
             role="checkbox"

@@ -72,8 +72,7 @@ export function JournalScreen() {
         getKey={(row) => row.key}
         getItemType={(row) => row.type}
         renderItem={renderRow}
-        // The default would keep a new recording above the visible rows.
-        maintainVisibleContentPosition={{ disabled: true }}
+        scrollAnchor="none"
         emptyState={
           <EmptyState
             icon={AudioLines}

@@ -18,8 +18,6 @@ import type { OutgoingRoomMessage } from "@/types/roomMessage";
 
 import { ChatLine } from "./ChatLine";
 
-const SCROLL_BEHAVIOR = { startRenderingFromBottom: true, autoscrollToBottomThreshold: 0.2 };
-
 type ChatHistoryProps = {
   roomId: string;
   entries: ChatEntry[];
@@ -74,7 +72,7 @@ export function ChatHistory({ roomId, entries, isLoading, isReadOnly, onResend, 
           </Row>
         )}
         hasGaps={false}
-        maintainVisibleContentPosition={SCROLL_BEHAVIOR}
+        scrollAnchor="end"
         emptyState={
           <EmptyState icon={MessageCircle} message="No messages yet. The chat lasts as long as the room." />
         }

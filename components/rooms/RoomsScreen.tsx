@@ -100,7 +100,7 @@ export function RoomsScreen() {
           />
         )}
         // The user's own room moves to the top, where it should come into view.
-        maintainVisibleContentPosition={{ disabled: true }}
+        scrollAnchor="none"
         emptyState={emptyState}
         isLoading={isOnline && isLoading}
         skeleton={<SkeletonRows bodyHeight={controlSizes.pill} />}

@@ -50,7 +50,7 @@ export function TimeZonePicker({ value, onSelect }: TimeZonePickerProps) {
         getKey={({ name }) => name}
         renderItem={renderOption}
         hasGaps={false}
-        maintainVisibleContentPosition={{ disabled: true }}
+        scrollAnchor="none"
         emptyState={
           <EmptyState
             icon={SearchX}

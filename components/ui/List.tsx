@@ -7,10 +7,16 @@ import { ErrorState } from "@/components/ui/ErrorState";
 import { SkeletonRows } from "@/components/ui/SkeletonRows";
 import { colors, layout, spacing } from "@/constants/designTokens";
 
-type ListProps<Item> = Pick<
-  FlashListProps<Item>,
-  "getItemType" | "onScroll" | "maintainVisibleContentPosition" | "onStartReached"
-> & {
+/** Within this fraction of its height from the end, a list that is anchored to its end follows new rows. */
+export const END_THRESHOLD = 0.2;
+
+const SCROLL_ANCHORS = {
+  visibleRows: undefined,
+  none: { disabled: true },
+  end: { startRenderingFromBottom: true, autoscrollToBottomThreshold: END_THRESHOLD },
+};
+
+type ListProps<Item> = Pick<FlashListProps<Item>, "getItemType" | "onScroll" | "onStartReached"> & {
   items: readonly Item[];
   renderItem: (item: Item, index: number) => ReactElement | null;
   getKey: (item: Item) => string;
@@ -18,6 +24,8 @@ type ListProps<Item> = Pick<
   /** Scrolls with the rows and stays visible in every state. */
   header?: ReactElement | null;
   hasGaps?: boolean;
+  /** What stays in view when rows are added. With "none", a new first row comes into view; "end" suits a chat. */
+  scrollAnchor?: keyof typeof SCROLL_ANCHORS;
   /** The first page is loading: `skeleton` is shown while `items` is empty. */
   isLoading?: boolean;
   skeleton?: ReactElement;
@@ -45,6 +53,7 @@ export function List<Item>({
   emptyState,
   header,
   hasGaps = true,
+  scrollAnchor = "visibleRows",
   isLoading,
   skeleton = <SkeletonRows />,
   errorMessage,
@@ -75,6 +84,7 @@ export function List<Item>({
         {...listProps}
         data={items}
         keyExtractor={getKey}
+        maintainVisibleContentPosition={SCROLL_ANCHORS[scrollAnchor]}
         renderItem={({ item, index }) => renderItem(item, index)}
         ItemSeparatorComponent={hasGaps ? ListGap : undefined}
         ListHeaderComponent={header}
