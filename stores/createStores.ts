@@ -9,7 +9,7 @@ import { createNotificationStore } from "./notifications/createNotificationStore
 import { createPracticeLog } from "./practiceLog/createPracticeLog";
 import { createQueryClient } from "./queryClient";
 import { createRecordingStore } from "./recordings/createRecordingStore";
-import { createRoomStore } from "./room/createRoomStore";
+import { createRoomStore } from "./rooms/createRoomStore";
 import { createSocialStore } from "./social/createSocialStore";
 import { createSparkStore } from "./spark/createSparkStore";
 import type { StoreContext } from "./storeContext";
