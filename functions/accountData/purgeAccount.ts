@@ -4,7 +4,7 @@ import { purgeFeedData } from "@/functions/feed/purge";
 import { purgeModerationData } from "@/functions/moderation/purgeModerationData";
 import { purgeRooms } from "@/functions/rooms/roomCleanup";
 import type { FunctionDependencies } from "@/functions/shared/dependencies";
-import { forEachDocument } from "@/functions/shared/documents";
+import { deleteDocuments, forEachDocument } from "@/functions/shared/documents";
 import { purgeSharedStreaks } from "@/functions/sharedStreaks/sharedStreakMaintenance";
 import { purgeThreads } from "@/functions/threads/purgeThreads";
 
@@ -25,9 +25,7 @@ async function purgeOwnDocuments({ firestore }: FunctionDependencies, uid: strin
     await firestore.recursiveDelete(firestore.doc(`${collectionId}/${uid}`));
   }
   for (const [collectionId, field] of Object.entries(OWNER_FIELDS_BY_COLLECTION)) {
-    await forEachDocument(firestore.collection(collectionId).where(field, "==", uid), ({ ref }) =>
-      ref.delete(),
-    );
+    await deleteDocuments(firestore.collection(collectionId).where(field, "==", uid));
   }
 }
 
