@@ -2,12 +2,12 @@ import { createStore } from "zustand/vanilla";
 
 import { getCacheKeyPrefix } from "@/constants/storageKeys";
 import type { Services } from "@/stores/services";
+import { createSerialExecutor } from "@/utils/serialExecutor";
 
 import { deleteLocalUserData } from "./account/accountDeletion";
 import { createStores, type Stores } from "./createStores";
 import { removeStorageEntries } from "./persistedStore";
 import type { ReadonlyStore } from "./readonlyStore";
-import { createSerialExecutor } from "./serialExecutor";
 
 export type AuthState =
   | { status: "loading" }

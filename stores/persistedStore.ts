@@ -2,9 +2,9 @@ import { z } from "zod";
 import { createStore } from "zustand/vanilla";
 
 import type { KeyValueStorage } from "@/device/keyValueStorage";
+import { createSerialExecutor } from "@/utils/serialExecutor";
 
 import type { ReadonlyStore } from "./readonlyStore";
-import { createSerialExecutor } from "./serialExecutor";
 
 /** A change to a persisted schema raises this version and migrates the earlier one in `parseEntry`. */
 const FORMAT_VERSION = 1;

@@ -1,3 +1,5 @@
+import { createSerialExecutor } from "@/utils/serialExecutor";
+
 import type { AudioDriver, LoopPlayer, LoopPlayerOptions, MicrophoneBuffer } from "./audioDriver";
 
 export type AudioUse = "tuner" | "playback" | "audioRecording" | "videoRecording";
@@ -25,18 +27,11 @@ export function createAudioSession(driver: AudioDriver): AudioSession {
   const claims = new Set<{ use: AudioUse }>();
   const clickPlayers = new Set<LoopPlayer>();
   let openMicrophoneCount = 0;
-  let lastOperation: Promise<unknown> = Promise.resolve();
-
-  function enqueueOperation<Result>(operation: () => Promise<Result>): Promise<Result> {
-    // A failure belongs to the caller of that operation and must not block the next one.
-    const result = lastOperation.then(operation, operation);
-    lastOperation = result;
-    return result;
-  }
+  const runSerially = createSerialExecutor();
 
   function createRelease(operation: () => Promise<void>): ReleaseAudio {
     let result: Promise<void> | null = null;
-    return () => (result ??= enqueueOperation(operation));
+    return () => (result ??= runSerially(operation));
   }
 
   async function applyState(): Promise<void> {
@@ -108,9 +103,9 @@ export function createAudioSession(driver: AudioDriver): AudioSession {
   return {
     getMicrophonePermission: driver.getMicrophonePermission,
     requestMicrophonePermission: driver.requestMicrophonePermission,
-    claimSession: (use) => enqueueOperation(() => claimSession(use)),
-    startListening: (onBuffer) => enqueueOperation(() => startListening(onBuffer)),
-    playClick: (options) => enqueueOperation(() => playLoop("click", options)),
-    playDrone: (options) => enqueueOperation(() => playLoop("drone", options)),
+    claimSession: (use) => runSerially(() => claimSession(use)),
+    startListening: (onBuffer) => runSerially(() => startListening(onBuffer)),
+    playClick: (options) => runSerially(() => playLoop("click", options)),
+    playDrone: (options) => runSerially(() => playLoop("drone", options)),
   };
 }

@@ -1,8 +1,8 @@
 import { getElapsedSec } from "@/domain/timer";
-import { createSerialExecutor } from "@/stores/serialExecutor";
 import type { StoreContext } from "@/stores/storeContext";
 import type { TimerStore } from "@/stores/timer/createTimerStore";
 import type { TimerRun } from "@/types/timer";
+import { createSerialExecutor } from "@/utils/serialExecutor";
 
 /**
  * Tells the server of each start, pause, resume and end of the timer, and of nothing in between. Returns a function

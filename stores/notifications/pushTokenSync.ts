@@ -1,8 +1,8 @@
 import type { ReadonlyStore } from "@/stores/readonlyStore";
-import { createSerialExecutor } from "@/stores/serialExecutor";
 import type { StoreContext } from "@/stores/storeContext";
 import type { NotificationPermission } from "@/types/notification";
 import { logRejection } from "@/utils/logRejection";
+import { createSerialExecutor } from "@/utils/serialExecutor";
 
 /** Registers the device's token with the server while the permission is granted. It never shows the prompt. */
 export function startPushTokenSync(

@@ -1,12 +1,12 @@
+import type { ConnectionState } from "@/stores/connectionStore";
+import type { ReadonlyStore } from "@/stores/readonlyStore";
+import type { UserScope } from "@/stores/userScope";
 import { type Piece, pieceInputSchema } from "@/types/piece";
 import { type Recording, recordingSchema } from "@/types/recording";
 import { type Session, sessionInputSchema } from "@/types/session";
 import { type Settings, settingsSchema } from "@/types/settings";
+import { createSerialExecutor } from "@/utils/serialExecutor";
 
-import type { ConnectionState } from "@/stores/connectionStore";
-import type { ReadonlyStore } from "@/stores/readonlyStore";
-import { createSerialExecutor } from "@/stores/serialExecutor";
-import type { UserScope } from "@/stores/userScope";
 import { createPracticeViews } from "./practiceViews";
 import { createServerCache } from "./serverCache";
 import { createSyncQueue } from "./syncQueue";

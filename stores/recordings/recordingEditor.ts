@@ -1,8 +1,8 @@
 import { createStore } from "zustand/vanilla";
 
-import { createSerialExecutor } from "@/stores/serialExecutor";
 import type { StoreContext } from "@/stores/storeContext";
 import { type Recording, recordingTitleSchema } from "@/types/recording";
+import { createSerialExecutor } from "@/utils/serialExecutor";
 
 export type RecordingChanges = Partial<Pick<Recording, "title" | "pieceId" | "sessionId" | "isUploaded">>;
 type RecordingEdit = { id: string; record: Recording | null };

@@ -2,12 +2,12 @@ import { createStore } from "zustand/vanilla";
 
 import { getRetryDelayMs } from "@/domain/backoff";
 import { createDerivedStore, type ReadonlyStore } from "@/stores/readonlyStore";
-import { createSerialExecutor } from "@/stores/serialExecutor";
 import type { StoreContext } from "@/stores/storeContext";
 import type { TimerStore } from "@/stores/timer/createTimerStore";
 import { type ErrorReason, getErrorReason } from "@/types/appError";
 import type { Unsubscribe } from "@/types/common";
 import { type Room, type RoomInput, type RoomReference, storedRoomStateSchema } from "@/types/room";
+import { createSerialExecutor } from "@/utils/serialExecutor";
 
 import { attachToRoom } from "./attachToRoom";
 

@@ -1,10 +1,10 @@
 import { z } from "zod";
 
-import { createSerialExecutor } from "@/stores/serialExecutor";
 import type { StoreContext } from "@/stores/storeContext";
 import type { LocalDate } from "@/types/common";
 import { type Spark, sparkSchema, type SparkStatus } from "@/types/spark";
 import { logRejection } from "@/utils/logRejection";
+import { createSerialExecutor } from "@/utils/serialExecutor";
 
 /** A session that starts before midnight can still complete the previous date's Spark. */
 const RETAINED_DATE_COUNT = 2;

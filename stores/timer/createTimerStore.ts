@@ -1,7 +1,6 @@
 import { createRun, createTimerSession, pauseRun, resumeRun } from "@/domain/timer";
 import { listCurrentBadges } from "@/stores/practiceLog/listCurrentBadges";
 import type { ReadonlyStore } from "@/stores/readonlyStore";
-import { createSerialExecutor } from "@/stores/serialExecutor";
 import type { StoreContext } from "@/stores/storeContext";
 import {
   EMPTY_TIMER_SERIES,
@@ -11,6 +10,7 @@ import {
   type TimerState,
   timerStateSchema,
 } from "@/types/timer";
+import { createSerialExecutor } from "@/utils/serialExecutor";
 
 import { startTargetCue } from "./startTargetCue";
 

@@ -5,7 +5,6 @@ import type { LoopPlayback } from "@/device/audio/audioSession";
 import { createBeatLocator, hasSpeedUp, type BeatPosition } from "@/domain/metronome/bars";
 import { renderMetronomeTrack } from "@/domain/metronome/clickTrack";
 import type { ReadonlyStore } from "@/stores/readonlyStore";
-import { createSerialExecutor } from "@/stores/serialExecutor";
 import type { UserScope } from "@/stores/userScope";
 import {
   bpmSchema,
@@ -13,6 +12,7 @@ import {
   metronomeSettingsSchema,
   type MetronomeSettings,
 } from "@/types/metronome";
+import { createSerialExecutor } from "@/utils/serialExecutor";
 
 /** A turn of the dial or a held stepper changes the settings many times; only the last value is rendered. */
 export const SETTINGS_DEBOUNCE_MS = 250;

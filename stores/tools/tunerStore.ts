@@ -5,9 +5,9 @@ import { renderDroneTrack } from "@/domain/tuner/drone";
 import { getNoteFrequencyHz } from "@/domain/tuner/note";
 import { appendPitchSample, type PitchSample } from "@/domain/tuner/pitchTrace";
 import type { ReadonlyStore } from "@/stores/readonlyStore";
-import { createSerialExecutor } from "@/stores/serialExecutor";
 import type { UserScope } from "@/stores/userScope";
 import { DEFAULT_TUNER_SETTINGS, tunerSettingsSchema, type TunerSettings } from "@/types/tuner";
+import { createSerialExecutor } from "@/utils/serialExecutor";
 
 import { listenForPitch } from "./pitchListener";
 

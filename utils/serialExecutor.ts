@@ -1,4 +1,4 @@
-export type SerialExecutor = <Result>(task: () => Result | Promise<Result>) => Promise<Result>;
+type SerialExecutor = <Result>(task: () => Result | Promise<Result>) => Promise<Result>;
 
 /** Runs tasks one at a time, in call order. A task that fails rejects only its own promise. */
 export function createSerialExecutor(): SerialExecutor {
