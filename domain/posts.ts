@@ -57,7 +57,3 @@ export function listSessionCardEntries(
     ? titledEntries
     : [...titledEntries, { pieceTitle: null, durationSec: untitledSec }];
 }
-
-export function sumEntrySeconds(entries: readonly SessionCardEntry[]): number {
-  return entries.reduce((sum, { durationSec }) => sum + durationSec, 0);
-}

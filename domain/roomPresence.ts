@@ -5,6 +5,8 @@ import { IDLE_STATUS, type PracticeStatus, type RoomPresence } from "@/types/roo
 import { MAX_SESSION_SEC } from "@/types/session";
 import type { TimerRun } from "@/types/timer";
 
+import { getSharedTitle } from "./posts";
+
 const AWAY_AFTER_MS = 2 * millisecondsInMinute;
 export const IDLE_TIMEOUT_MS = 5 * millisecondsInMinute;
 /** A locked phone sends no heartbeat, and many musicians lock it while they practice. */
@@ -14,7 +16,7 @@ const RUNNING_TIMEOUT_MS = 60 * millisecondsInMinute;
 export function getPracticeStatus(run: TimerRun | null, piece: Piece | null): PracticeStatus {
   if (run === null) return IDLE_STATUS;
   return {
-    pieceTitle: piece?.isShownToOthers ? piece.title : null,
+    pieceTitle: getSharedTitle(piece),
     timerStartedAt: run.resumedAt,
     accumulatedSec: Math.min(run.accumulatedSec, MAX_SESSION_SEC),
     paused: run.paused,

@@ -1,6 +1,7 @@
 import { parseISO } from "date-fns/parseISO";
 
 import { countDaysBetween, DAYS_PER_WEEK } from "@/domain/calendar";
+import { getYear } from "@/domain/period";
 import type { LocalDate, LocalTime } from "@/types/common";
 
 // Hermes constructs a native formatter on each call of toLocaleDateString, which is too slow for list rows.
@@ -25,7 +26,7 @@ export function formatRelativeDate(date: LocalDate, today: LocalDate): string {
   if (dayCount === 0) return "Today";
   if (dayCount === 1) return "Yesterday";
   if (dayCount > 1 && dayCount < DAYS_PER_WEEK) return formatDate(date, { weekday: "long" });
-  const isSameYear = date.slice(0, 4) === today.slice(0, 4);
+  const isSameYear = getYear(date) === getYear(today);
   return formatDate(date, { month: "short", day: "numeric", year: isSameYear ? undefined : "numeric" });
 }
 

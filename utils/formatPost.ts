@@ -1,7 +1,7 @@
 import { millisecondsInHour, millisecondsInMinute } from "date-fns/constants";
 
 import { toLocalDate } from "@/domain/calendar";
-import { sumEntrySeconds } from "@/domain/posts";
+import { sumDurationSec } from "@/domain/practiceSummary";
 import type { Post } from "@/types/post";
 
 import { formatRelativeDate } from "./formatDate";
@@ -33,6 +33,6 @@ export function formatShareText({ post, authorName, viewerId }: ShareTextInput):
   const summary =
     post.kind === "win"
       ? `“${post.text}” – ${authorName} on Sostenuto`
-      : `${authorName} practiced for ${formatDuration(sumEntrySeconds(post.entries))} with Sostenuto`;
+      : `${authorName} practiced for ${formatDuration(sumDurationSec(post.entries))} with Sostenuto`;
   return `${summary}\n${url}`;
 }

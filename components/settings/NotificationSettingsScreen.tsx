@@ -24,6 +24,8 @@ import { useNotificationSettings } from "@/hooks/notifications/useNotificationSe
 import type { LocalTime } from "@/types/common";
 import { NOTIFICATION_KINDS, type NotificationKind } from "@/types/settings";
 
+import { SettingsGroup } from "./SettingsGroup";
+
 const INITIAL_REMINDER_TIME: LocalTime = "19:00";
 
 const KIND_ROWS: Record<NotificationKind, { icon: LucideIcon; title: string; subtitle: string }> = {
@@ -59,32 +61,27 @@ export function NotificationSettingsScreen() {
         />
       )}
 
-      <Section title="Your practice">
-        <Card gap="none" paddingVertical="xs">
-          <SwitchRow
-            icon={Bell}
-            title="Daily reminder"
-            subtitle="Skipped once you’ve practiced"
-            value={reminderTime !== null}
-            isDisabled={isDenied}
-            onChange={(isOn) => setReminderTime(isOn ? INITIAL_REMINDER_TIME : null)}
+      <SettingsGroup title="Your practice">
+        <SwitchRow
+          icon={Bell}
+          title="Daily reminder"
+          subtitle="Skipped once you’ve practiced"
+          value={reminderTime !== null}
+          isDisabled={isDenied}
+          onChange={(isOn) => setReminderTime(isOn ? INITIAL_REMINDER_TIME : null)}
+        />
+        {reminderTime !== null && (
+          <ListRow
+            icon={Clock}
+            title="Time"
+            trailing={
+              <Column paddingVertical="sm">
+                <TimeField label="Reminder time" value={reminderTime} onChange={setReminderTime} />
+              </Column>
+            }
           />
-          {reminderTime !== null && (
-            <>
-              <Divider />
-              <ListRow
-                icon={Clock}
-                title="Time"
-                trailing={
-                  <Column paddingVertical="sm">
-                    <TimeField label="Reminder time" value={reminderTime} onChange={setReminderTime} />
-                  </Column>
-                }
-              />
-            </>
-          )}
-        </Card>
-      </Section>
+        )}
+      </SettingsGroup>
 
       <Section title="Your buddies">
         <Card gap="none" paddingVertical="xs">

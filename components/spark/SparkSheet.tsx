@@ -14,6 +14,7 @@ import { Sheet } from "@/components/ui/Sheet";
 import { Text } from "@/components/ui/Text";
 import type { SparkActions } from "@/hooks/spark/useSparkActions";
 import type { Spark } from "@/types/spark";
+import { formatQuantity } from "@/utils/formatDuration";
 import { SPARK_TYPE_LABELS } from "@/utils/labels";
 
 import { SPARK_TYPE_DETAILS } from "./sparkTypeDetails";
@@ -23,7 +24,7 @@ type SparkSheetProps = { spark: Spark; actions: SparkActions; isOpen: boolean; o
 function getSwapHint({ isOnline, remainingSwapCount }: SparkActions): string {
   if (!isOnline) return "Swapping needs a connection.";
   if (remainingSwapCount === 0) return "No swaps left today.";
-  return `${remainingSwapCount} ${remainingSwapCount === 1 ? "swap" : "swaps"} left today.`;
+  return `${formatQuantity(remainingSwapCount, "swap")} left today.`;
 }
 
 export function SparkSheet({ spark, actions, isOpen, onClose }: SparkSheetProps) {

@@ -1,9 +1,9 @@
 import { isDeepStrictEqual } from "node:util";
-
 import { millisecondsInDay } from "date-fns/constants";
 import { Timestamp } from "firebase-admin/firestore";
 
-import { getSessionCardId, isCurrentSession, listSessionCardEntries, sumEntrySeconds } from "@/domain/posts";
+import { getSessionCardId, isCurrentSession, listSessionCardEntries } from "@/domain/posts";
+import { sumDurationSec } from "@/domain/practiceSummary";
 import { fetchAccount, isDeletedAccount } from "@/functions/shared/accounts";
 import type { FunctionDependencies } from "@/functions/shared/dependencies";
 import { forEachDocument, parseDocument, parseOptionalDocument } from "@/functions/shared/documents";
@@ -70,7 +70,7 @@ export function syncSessionCard(
         createdAt,
       });
     } else if (!isDeepStrictEqual(entries, card.entries)) {
-      const hasNewPractice = isCurrent && sumEntrySeconds(entries) > sumEntrySeconds(card.entries);
+      const hasNewPractice = isCurrent && sumDurationSec(entries) > sumDurationSec(card.entries);
       transaction.update(reference, hasNewPractice ? { entries, createdAt } : { entries });
     }
   });
