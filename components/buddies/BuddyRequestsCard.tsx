@@ -4,7 +4,7 @@ import { MusicianAvatar } from "@/components/musician/MusicianAvatar";
 import { Card } from "@/components/ui/Card";
 import { ListRow } from "@/components/ui/ListRow";
 import { useRequestProfiles } from "@/hooks/buddies/useBuddies";
-import { isIncomingInvitation, useSharedStreaks } from "@/hooks/buddies/useSharedStreaks";
+import { isIncomingInvitation, useSharedStreaks } from "@/hooks/sharedStreaks/useSharedStreaks";
 import { formatQuantity } from "@/utils/formatDuration";
 import { getFirstName } from "@/utils/labels";
 

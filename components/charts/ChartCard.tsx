@@ -9,7 +9,7 @@ import { IconButton } from "@/components/ui/IconButton";
 import { Row } from "@/components/ui/Row";
 import { Text } from "@/components/ui/Text";
 import { spacing } from "@/constants/designTokens";
-import type { ChartPager } from "@/hooks/profile/useChartPager";
+import type { ChartPager } from "@/hooks/charts/useChartPager";
 
 type ChartCardProps = {
   title: string;

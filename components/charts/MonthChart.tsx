@@ -1,7 +1,7 @@
 import { secondsInMinute } from "date-fns/constants";
 
 import { type GetDaySec, getMonthStart, listMonthDates, sumDaysSec } from "@/domain/period";
-import { useChartPager } from "@/hooks/profile/useChartPager";
+import { useChartPager } from "@/hooks/charts/useChartPager";
 import type { LocalDate } from "@/types/common";
 import { formatDayTotal, formatMinutes, formatMonth } from "@/utils/formatChart";
 

@@ -1,6 +1,6 @@
 import { addDaysToDate, DAYS_PER_WEEK, listDates } from "@/domain/calendar";
 import { type GetDaySec, sumDaysSec } from "@/domain/period";
-import { useChartPager } from "@/hooks/profile/useChartPager";
+import { useChartPager } from "@/hooks/charts/useChartPager";
 import type { LocalDate } from "@/types/common";
 import { formatDayTotal, formatMinutes, formatWeek } from "@/utils/formatChart";
 import { formatDate } from "@/utils/formatDate";

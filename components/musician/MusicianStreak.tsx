@@ -3,7 +3,7 @@ import Flame from "lucide-react-native/icons/flame";
 import { SharedStreakCard } from "@/components/sharedStreaks/SharedStreakCard";
 import { Button } from "@/components/ui/Button";
 import { useBuddyRelation } from "@/hooks/buddies/useBuddies";
-import { useSharedStreakActions, useSharedStreaks } from "@/hooks/buddies/useSharedStreaks";
+import { useSharedStreakActions, useSharedStreaks } from "@/hooks/sharedStreaks/useSharedStreaks";
 import type { Profile } from "@/types/profile";
 
 /** The shared streak with a buddy, or the offer to start one. */

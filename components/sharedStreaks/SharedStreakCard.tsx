@@ -5,7 +5,7 @@ import {
   isIncomingInvitation,
   type PartnerStreak,
   useSharedStreakActions,
-} from "@/hooks/buddies/useSharedStreaks";
+} from "@/hooks/sharedStreaks/useSharedStreaks";
 
 import { SharedStreakSheet } from "./SharedStreakSheet";
 import { StreakSummary } from "./StreakSummary";

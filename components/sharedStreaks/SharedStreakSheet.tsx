@@ -5,7 +5,7 @@ import { Column } from "@/components/ui/Column";
 import { IconDisc } from "@/components/ui/IconDisc";
 import { Sheet } from "@/components/ui/Sheet";
 import { Text } from "@/components/ui/Text";
-import { type PartnerStreak, useSharedStreakActions } from "@/hooks/buddies/useSharedStreaks";
+import { type PartnerStreak, useSharedStreakActions } from "@/hooks/sharedStreaks/useSharedStreaks";
 import type { SharedStreak } from "@/types/sharedStreak";
 import { formatQuantity } from "@/utils/formatDuration";
 import { getFirstName } from "@/utils/labels";

@@ -1,7 +1,7 @@
 import { router } from "expo-router";
 
 import { Section } from "@/components/ui/Section";
-import { useSharedStreaks } from "@/hooks/buddies/useSharedStreaks";
+import { useSharedStreaks } from "@/hooks/sharedStreaks/useSharedStreaks";
 
 import { SharedStreakCard } from "./SharedStreakCard";
 

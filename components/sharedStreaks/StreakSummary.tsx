@@ -10,7 +10,7 @@ import { Row } from "@/components/ui/Row";
 import { Text } from "@/components/ui/Text";
 import { getDaySec } from "@/domain/practiceTotals";
 import { isPracticedDay } from "@/domain/streak";
-import type { PartnerStreak } from "@/hooks/buddies/useSharedStreaks";
+import type { PartnerStreak } from "@/hooks/sharedStreaks/useSharedStreaks";
 import { useAvatarSource } from "@/hooks/useAvatarSource";
 import { useOwnProfile, usePracticeTotals } from "@/hooks/usePracticeLog";
 import { useToday } from "@/hooks/useToday";

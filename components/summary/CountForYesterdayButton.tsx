@@ -1,7 +1,7 @@
 import Moon from "lucide-react-native/icons/moon";
 
 import { Button } from "@/components/ui/Button";
-import { useCountForYesterday } from "@/hooks/timer/useCountForYesterday";
+import { useCountForYesterday } from "@/hooks/summary/useCountForYesterday";
 import type { Session } from "@/types/session";
 
 export function CountForYesterdayButton({ sessions }: { sessions: Session[] }) {

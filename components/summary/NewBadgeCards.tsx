@@ -4,7 +4,7 @@ import { Column } from "@/components/ui/Column";
 import { IconDisc } from "@/components/ui/IconDisc";
 import { Row } from "@/components/ui/Row";
 import { Text } from "@/components/ui/Text";
-import { useNewBadges } from "@/hooks/timer/useNewBadges";
+import { useNewBadges } from "@/hooks/summary/useNewBadges";
 
 export function NewBadgeCards() {
   return useNewBadges().map((badge) => (

@@ -7,8 +7,8 @@ import { NoteField } from "@/components/sessions/NoteField";
 import { Button } from "@/components/ui/Button";
 import { Row } from "@/components/ui/Row";
 import { Sheet } from "@/components/ui/Sheet";
-import { useSummaryForm } from "@/hooks/timer/useSummaryForm";
-import { useSummarySheet } from "@/hooks/timer/useSummarySheet";
+import { useSummaryForm } from "@/hooks/summary/useSummaryForm";
+import { useSummarySheet } from "@/hooks/summary/useSummarySheet";
 import type { Session } from "@/types/session";
 
 import { CountForYesterdayButton } from "./CountForYesterdayButton";

@@ -1,4 +1,4 @@
-import { useSummarySessions } from "@/hooks/timer/useSummarySessions";
+import { useSummarySessions } from "@/hooks/summary/useSummarySessions";
 
 import { SummarySheet } from "./SummarySheet";
 

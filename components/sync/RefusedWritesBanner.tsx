@@ -2,7 +2,7 @@ import { router } from "expo-router";
 import CloudAlert from "lucide-react-native/icons/cloud-alert";
 
 import { Banner } from "@/components/ui/Banner";
-import { useRefusedWrites } from "@/hooks/useRefusedWrites";
+import { useRefusedWrites } from "@/hooks/sync/useRefusedWrites";
 import { formatQuantity } from "@/utils/formatDuration";
 
 export function RefusedWritesBanner() {

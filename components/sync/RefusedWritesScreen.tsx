@@ -5,7 +5,7 @@ import { EmptyState } from "@/components/ui/EmptyState";
 import { Screen } from "@/components/ui/Screen";
 import { StackHeader } from "@/components/ui/StackHeader";
 import { Text } from "@/components/ui/Text";
-import { useRefusedWrites } from "@/hooks/useRefusedWrites";
+import { useRefusedWrites } from "@/hooks/sync/useRefusedWrites";
 
 import { ConnectionBanner } from "./ConnectionBanner";
 import { RefusedWriteCard } from "./RefusedWriteCard";

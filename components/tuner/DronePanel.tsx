@@ -9,7 +9,7 @@ import { Text } from "@/components/ui/Text";
 import { getDroneMidiNote, getDroneOctaveRange } from "@/domain/tuner/drone";
 import { getNoteFrequencyHz, getWrittenNote, NOTE_NAMES } from "@/domain/tuner/note";
 import type { TunerSettings } from "@/types/tuner";
-import { formatFrequency, formatSpokenNoteName } from "@/utils/pitchFormat";
+import { formatFrequency, formatSpokenNoteName } from "@/utils/formatPitch";
 
 import { NoteName } from "./NoteName";
 

@@ -9,7 +9,7 @@ import { borderWidths, layout, spacing, textVariants } from "@/constants/designT
 import { getWrittenNote, isInTune } from "@/domain/tuner/note";
 import { usePitch } from "@/hooks/tuner/usePitch";
 import type { TunerSettings } from "@/types/tuner";
-import { formatCents, formatFrequency, formatTuningVerdict } from "@/utils/pitchFormat";
+import { formatCents, formatFrequency, formatTuningVerdict } from "@/utils/formatPitch";
 
 import { NoteName } from "./NoteName";
 import { PitchTraceCard } from "./PitchTraceCard";

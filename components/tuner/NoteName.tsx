@@ -5,7 +5,7 @@ import { Row } from "@/components/ui/Row";
 import { Text } from "@/components/ui/Text";
 import type { Tone } from "@/constants/designTokens";
 import type { WrittenNote } from "@/domain/tuner/note";
-import { formatSpokenNoteName } from "@/utils/pitchFormat";
+import { formatSpokenNoteName } from "@/utils/formatPitch";
 
 type NoteNameProps = { note: WrittenNote; tone: Tone };
 

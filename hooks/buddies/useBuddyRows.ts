@@ -1,8 +1,12 @@
 import { matchesSearchQuery } from "@/domain/text";
+import {
+  isIncomingInvitation,
+  type PartnerStreak,
+  useSharedStreaks,
+} from "@/hooks/sharedStreaks/useSharedStreaks";
 import type { Profile } from "@/types/profile";
 
 import { useBuddyProfiles, useRequestProfiles } from "./useBuddies";
-import { isIncomingInvitation, type PartnerStreak, useSharedStreaks } from "./useSharedStreaks";
 
 type ProfileRowType = "incomingRequest" | "sentRequest" | "buddy";
 

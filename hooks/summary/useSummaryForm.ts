@@ -3,12 +3,11 @@ import { useForm } from "react-hook-form";
 
 import { useStores } from "@/context/StoresContext";
 import { applySummaryEntry, isLongRun } from "@/domain/sessions";
+import { useSummaryAutosave } from "@/hooks/timer/useSummaryAutosave";
 import { useAction } from "@/hooks/useAction";
 import type { Session } from "@/types/session";
 import { type SummaryEntry, summaryFormSchema } from "@/types/sessionForm";
 import { toWholeMinutes } from "@/utils/formatDuration";
-
-import { useSummaryAutosave } from "./useSummaryAutosave";
 
 export function useSummaryForm(sessions: Session[]) {
   const { practiceLog } = useStores();
