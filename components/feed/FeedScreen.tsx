@@ -9,7 +9,7 @@ import { Screen } from "@/components/ui/Screen";
 import { SkeletonRows } from "@/components/ui/SkeletonRows";
 import { controlSizes } from "@/constants/designTokens";
 import type { FeedRow } from "@/domain/feed";
-import { useFeed } from "@/hooks/feed/useFeed";
+import { useFeedScreen } from "@/hooks/feed/useFeedScreen";
 import { useHasBuddies } from "@/hooks/feed/useHasBuddies";
 import { useToday } from "@/hooks/useToday";
 import type { LocalDate } from "@/types/common";
@@ -17,12 +17,12 @@ import type { Post } from "@/types/post";
 import { formatRelativeDate } from "@/utils/formatDate";
 
 import { ComposerLink } from "./ComposerLink";
-import { FeedEmptyState } from "./FeedEmptyState";
+import { EmptyFeed } from "./EmptyFeed";
 import { FeedHeader } from "./FeedHeader";
 import { NewBuddyRow } from "./NewBuddyRow";
 import { NewPostsPill } from "./NewPostsPill";
 import { NoBuddiesState } from "./NoBuddiesState";
-import { PostCard } from "./PostCard";
+import { PostArticle } from "./PostArticle";
 import { PostMenu } from "./PostMenu";
 import { PracticingNowCard } from "./PracticingNowCard";
 
@@ -31,7 +31,7 @@ function DateDivider({ date }: { date: LocalDate }) {
 }
 
 export function FeedScreen() {
-  const feed = useFeed();
+  const feed = useFeedScreen();
   const hasBuddies = useHasBuddies();
   const listRef = useRef<FlashListRef<FeedRow>>(null);
   const [menuPost, setMenuPost] = useState<Post | null>(null);
@@ -43,7 +43,7 @@ export function FeedScreen() {
       case "newBuddy":
         return <NewBuddyRow buddy={row.author} createdAt={row.createdAt} />;
       case "post":
-        return <PostCard post={row.post} author={row.author} onOpenMenu={setMenuPost} />;
+        return <PostArticle post={row.post} author={row.author} onOpenMenu={setMenuPost} />;
     }
   }
 
@@ -70,7 +70,7 @@ export function FeedScreen() {
               {hasBuddies === false && feed.rows.length > 0 && <NoBuddiesState isCompact />}
             </Column>
           }
-          emptyState={<FeedEmptyState />}
+          emptyState={<EmptyFeed />}
           isLoading={feed.isLoading}
           skeleton={<SkeletonRows count={3} bodyHeight={controlSizes.multilineField} />}
           errorMessage={feed.errorMessage}

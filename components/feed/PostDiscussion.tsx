@@ -19,9 +19,9 @@ import type { Post } from "@/types/post";
 import { getUserMessage } from "@/utils/userMessages";
 
 import { CommentComposer } from "./CommentComposer";
+import { CommentEntry } from "./CommentEntry";
 import { CommentMenu } from "./CommentMenu";
-import { CommentRow } from "./CommentRow";
-import { PostCard } from "./PostCard";
+import { PostArticle } from "./PostArticle";
 
 /** A loaded post with its comments. */
 export function PostDiscussion({
@@ -46,11 +46,13 @@ export function PostDiscussion({
       <List
         ref={listRef}
         items={comments}
-        renderItem={(comment) => <CommentRow comment={comment} onOpenMenu={() => setMenuComment(comment)} />}
+        renderItem={(comment) => (
+          <CommentEntry comment={comment} onOpenMenu={() => setMenuComment(comment)} />
+        )}
         getKey={(comment) => comment.id}
         header={
           <Column gap="md">
-            <PostCard post={post} author={author} onOpenMenu={onOpenMenu} hasCommentLink={false} />
+            <PostArticle post={post} author={author} onOpenMenu={onOpenMenu} hasCommentLink={false} />
             <Divider label="Comments" />
             {showEarlier && <Button variant="text" label="Show earlier comments" onPress={showEarlier} />}
           </Column>

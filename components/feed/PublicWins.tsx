@@ -9,7 +9,7 @@ import type { Post } from "@/types/post";
 import type { Profile } from "@/types/profile";
 import { getUserMessage } from "@/utils/userMessages";
 
-import { PostCard } from "./PostCard";
+import { PostArticle } from "./PostArticle";
 import { PostMenu } from "./PostMenu";
 
 /** A profile's section of public wins. Most profiles have none, so it has no loading or empty state. */
@@ -23,7 +23,7 @@ export function PublicWins({ author }: { author: Profile }) {
         <Section title="Wins">
           <Column gap="md">
             {wins.map((win) => (
-              <PostCard key={win.id} post={win} author={author} onOpenMenu={setMenuPost} />
+              <PostArticle key={win.id} post={win} author={author} onOpenMenu={setMenuPost} />
             ))}
             {error && <ErrorState isCompact message={getUserMessage(error)} onRetry={retry} />}
             {showMore && <Button variant="text" label="Show more wins" onPress={showMore} />}

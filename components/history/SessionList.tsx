@@ -10,7 +10,7 @@ import { formatRelativeDate } from "@/utils/formatDate";
 import { formatDuration } from "@/utils/formatDuration";
 
 import { GroupHeading } from "./GroupHeading";
-import { SessionCard } from "./SessionCard";
+import { HistoryEntry } from "./HistoryEntry";
 import { SessionEditSheet } from "./SessionEditSheet";
 
 type SessionListProps = {
@@ -34,7 +34,7 @@ export function SessionList({ pieceId, header, emptyState }: SessionListProps) {
     }
     const { session } = row;
     return (
-      <SessionCard
+      <HistoryEntry
         session={session}
         showsPiece={pieceId === null}
         onPress={() => setEditor({ session, isOpen: true })}

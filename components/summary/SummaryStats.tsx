@@ -11,7 +11,7 @@ import type { Session } from "@/types/session";
 import { formatDuration, toWholeMinutes } from "@/utils/formatDuration";
 
 /** Indexed by the number of days since the session's date. */
-const DAY_LABELS = ["min today", "min yesterday"];
+const LABELS_BY_DAYS_AGO = ["min today", "min yesterday"];
 
 /** "45 min" or "6 h 05": both units together do not fit a tile. */
 function formatTileDuration(durationSec: number): string {
@@ -31,7 +31,7 @@ export function SummaryStats({ session }: { session: Session }) {
     <Row gap="sm" hasEqualWidths>
       <StatTile
         value={toWholeMinutes(getDaySec(totals, session.localDate))}
-        label={DAY_LABELS[countDaysBetween(session.localDate, today)] ?? "min that day"}
+        label={LABELS_BY_DAYS_AGO[countDaysBetween(session.localDate, today)] ?? "min that day"}
       />
       <StatTile value={getDisplayedStreakCount(summary.streak, today)} label="day streak" tone="accent" />
       <StatTile

@@ -7,7 +7,7 @@ import { useIsOnline } from "@/hooks/useConnection";
 
 import { NoBuddiesState } from "./NoBuddiesState";
 
-export function FeedEmptyState() {
+export function EmptyFeed() {
   const hasBuddies = useHasBuddies();
   const isOnline = useIsOnline();
 

@@ -42,7 +42,7 @@ function useVisibleItems(pages: FeedPage[] | undefined): FeedItem[] {
   return visibleItems;
 }
 
-export function useFeed() {
+export function useFeedScreen() {
   const { uid } = useStores();
   const { timeZone } = useSettings();
   const isOnline = useIsOnline();

@@ -13,7 +13,7 @@ import type { AuthoredComment } from "@/hooks/feed/useComments";
 
 import { Age } from "./Age";
 
-export function CommentRow({ comment, onOpenMenu }: { comment: AuthoredComment; onOpenMenu: () => void }) {
+export function CommentEntry({ comment, onOpenMenu }: { comment: AuthoredComment; onOpenMenu: () => void }) {
   const { author, text, createdAt } = comment;
 
   return (

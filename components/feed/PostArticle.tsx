@@ -26,13 +26,13 @@ function WinContent({ win: { id, text, recordingPreview } }: { win: Win }) {
   );
 }
 
-type PostCardProps = AuthoredPost & {
+type PostArticleProps = AuthoredPost & {
   onOpenMenu: (post: Post) => void;
   /** False on the post's own screen. */
   hasCommentLink?: boolean;
 };
 
-export function PostCard({ post, author, onOpenMenu, hasCommentLink = true }: PostCardProps) {
+export function PostArticle({ post, author, onOpenMenu, hasCommentLink = true }: PostArticleProps) {
   return (
     <Card role="article" aria-label={`Post by ${author.displayName}`}>
       <PostHeader post={post} author={author} onOpenMenu={() => onOpenMenu(post)} />

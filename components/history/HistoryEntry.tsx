@@ -14,14 +14,14 @@ import { formatTime } from "@/utils/formatDate";
 import { formatDuration, formatQuantity } from "@/utils/formatDuration";
 import { joinDetails } from "@/utils/labels";
 
-type SessionCardProps = {
+type HistoryEntryProps = {
   session: Session;
   /** False on a piece's own page, where the title would repeat. */
   showsPiece: boolean;
   onPress: () => void;
 };
 
-export function SessionCard({ session, showsPiece, onPress }: SessionCardProps) {
+export function HistoryEntry({ session, showsPiece, onPress }: HistoryEntryProps) {
   const { timeZone } = useSettings();
   const piece = usePiece(session.pieceId);
   const mood = MOODS.find(({ value }) => value === session.mood);
