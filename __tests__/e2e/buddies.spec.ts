@@ -1,7 +1,7 @@
 import type { Page } from "@playwright/test";
 
 import { admin } from "@/__tests__/support/backend";
-import { expect, test } from "@/__tests__/support/browser";
+import { expect, getButton, test } from "@/__tests__/support/browser";
 import {
   createUniqueWord,
   makeBuddies,
@@ -17,10 +17,6 @@ import { refreshSharedStreak } from "@/functions/sharedStreaks/refreshSharedStre
 
 const ANA = { profile: { displayName: "Ana Silva" } };
 const BEN = { profile: { displayName: "Ben Okoro" } };
-
-function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole("button", { name, exact: true });
-}
 
 async function searchDiscover(page: Page, text: string): Promise<void> {
   await page.goto("/discover");

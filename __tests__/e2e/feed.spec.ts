@@ -1,16 +1,12 @@
 import type { Page } from "@playwright/test";
 
 import { createTestUser } from "@/__tests__/support/backend";
-import { expect, test } from "@/__tests__/support/browser";
+import { expect, getButton, test } from "@/__tests__/support/browser";
 import { seedRecording } from "@/__tests__/support/browser/recordings";
 import { createUniqueWord, makeBuddies, waitForSearchEntry } from "@/__tests__/support/buddies";
 import { shareWin, waitForPointer, WIN_TEXT } from "@/__tests__/support/feed";
 
 const EMPTY_FEED_MESSAGE = "Add buddies to see their progress";
-
-function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole("button", { name, exact: true });
-}
 
 async function searchMusician(page: Page, name: string): Promise<void> {
   await page.goto("/feed");

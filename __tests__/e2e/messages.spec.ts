@@ -1,7 +1,7 @@
 import type { Page } from "@playwright/test";
 
 import { admin, seedTestUser } from "@/__tests__/support/backend";
-import { expect, test } from "@/__tests__/support/browser";
+import { expect, getButton, test } from "@/__tests__/support/browser";
 import { makeBuddies } from "@/__tests__/support/buddies";
 import { seedDirectThread, seedGroup } from "@/__tests__/support/threads";
 import { type SeedMessage, seedMessages } from "@/dev/seed/seedThreads";
@@ -9,10 +9,6 @@ import { type SeedMessage, seedMessages } from "@/dev/seed/seedThreads";
 const ANA = { profile: { displayName: "Ana Silva" } };
 const BEN = { profile: { displayName: "Ben Okoro" } };
 const CORA = { profile: { displayName: "Cora Lind" } };
-
-function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole("button", { name, exact: true });
-}
 
 function getMessagesTab(page: Page) {
   return page.getByRole("tab", { name: /^Messages/ });

@@ -9,7 +9,7 @@ async function startTimer(page: Page): Promise<void> {
   await expect(page.getByRole("timer")).toBeVisible();
 }
 
-async function quickLogMinutes(page: Page, minutes: number): Promise<void> {
+async function submitQuickLog(page: Page, minutes: number): Promise<void> {
   await page.getByRole("button", { name: "Quick log" }).click();
   await page.getByRole("textbox", { name: "Minutes" }).fill(String(minutes));
   await page.getByRole("button", { name: "Save session" }).click();
@@ -71,7 +71,7 @@ test("acceptance 4: a session after a missed day restarts the streak and keeps t
   await page.goto("/");
   await expect(page.getByText("Your longest is 5 days")).toBeVisible();
 
-  await quickLogMinutes(page, 15);
+  await submitQuickLog(page, 15);
 
   await expect(page.getByRole("group", { name: "1 day streak" })).toBeVisible();
   await expect
@@ -89,7 +89,7 @@ test("acceptance 5: an offline quick log counts at once and reaches the server o
   await page.context().setOffline(true);
   await expect(page.getByText("Practice still saves here")).toBeVisible();
 
-  await quickLogMinutes(page, 20);
+  await submitQuickLog(page, 20);
   await expect(goalRing).toBeVisible();
   expect(await listServerSessions(musician)).toEqual([]);
   await page.context().setOffline(false);

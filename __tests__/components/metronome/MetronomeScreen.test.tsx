@@ -1,6 +1,6 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 
-import { flushPromises } from "@/__tests__/support/app/createTestStores";
+import { pressControl } from "@/__tests__/support/app/interactions";
 import { renderScreen } from "@/__tests__/support/app/renderScreen";
 import { createTestAudio } from "@/__tests__/support/audio/createTestAudio";
 import { MetronomeScreen } from "@/components/metronome/MetronomeScreen";
@@ -12,17 +12,12 @@ async function renderMetronome(driverState = {}) {
   return { driver, ...(await renderScreen(<MetronomeScreen />, { device })) };
 }
 
-async function pressButton(name: string): Promise<void> {
-  fireEvent.press(screen.getByRole("button", { name }));
-  await act(flushPromises);
-}
-
 /** Plays a speed-up from 72 to 132 BPM in one minute, up to the first bar after its midpoint. */
 async function renderHalfwaySpeedUp(): Promise<void> {
   const { driver, stores } = await renderMetronome();
   const speedUp = { isEnabled: true, targetBpm: 132, durationMin: 1 };
   act(() => stores.tools.metronome.updateSettings({ beatsPerBar: 1, speedUp }));
-  await pressButton("Start");
+  await pressControl("button", "Start");
   driver.setPositionSec(30.6);
   act(() => jest.advanceTimersByTime(1000));
 }
@@ -30,9 +25,9 @@ async function renderHalfwaySpeedUp(): Promise<void> {
 test("two taps half a second apart set 120 BPM", async () => {
   const { services } = await renderMetronome();
 
-  await pressButton("Tap tempo");
+  await pressControl("button", "Tap tempo");
   services.clock.now = new Date(services.clock.now.getTime() + 500);
-  await pressButton("Tap tempo");
+  await pressControl("button", "Tap tempo");
 
   expect(screen.getByLabelText("120 BPM, Allegro")).toBeOnTheScreen();
 });
@@ -46,7 +41,7 @@ test("the dial shows the tempo that a speed-up has reached", async () => {
 test("a step during a speed-up starts from the displayed tempo", async () => {
   await renderHalfwaySpeedUp();
 
-  await pressButton("Decrease tempo");
+  await pressControl("button", "Decrease tempo");
 
   expect(screen.getByText("101")).toBeOnTheScreen();
 });
@@ -55,7 +50,7 @@ test("a click that cannot play is explained", async () => {
   jest.spyOn(console, "warn").mockImplementation();
   await renderMetronome({ error: new Error("disk is full") });
 
-  await pressButton("Start");
+  await pressControl("button", "Start");
 
   expect(screen.getByText(/^Couldn’t play the click/)).toBeOnTheScreen();
 });

@@ -1,6 +1,7 @@
-import { act, fireEvent, screen } from "expo-router/testing-library";
+import { screen } from "expo-router/testing-library";
 
-import { createSettings, flushPromises } from "@/__tests__/support/app";
+import { createSettings } from "@/__tests__/support/app";
+import { pressControl } from "@/__tests__/support/app/interactions";
 import { renderScreen } from "@/__tests__/support/app/renderScreen";
 import { NotificationSettingsScreen } from "@/components/settings/NotificationSettingsScreen";
 import { FakePushGateway } from "@/dev/fakes/FakePushGateway";
@@ -13,11 +14,6 @@ function renderSettings(gatewayFields: Partial<FakePushGateway>, settings = {}) 
       timePicker: { TimeField: () => null },
     },
   });
-}
-
-async function pressControl(role: string, name: string) {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await act(flushPromises);
 }
 
 test("turning the reminder on and allowing the prompt schedules reminders", async () => {

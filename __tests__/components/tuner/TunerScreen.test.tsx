@@ -1,6 +1,6 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 
-import { flushPromises } from "@/__tests__/support/app/createTestStores";
+import { pressControl } from "@/__tests__/support/app/interactions";
 import { renderScreen } from "@/__tests__/support/app/renderScreen";
 import { createTestAudio } from "@/__tests__/support/audio/createTestAudio";
 import { TunerScreen } from "@/components/tuner/TunerScreen";
@@ -10,11 +10,6 @@ afterEach(() => jest.restoreAllMocks());
 async function renderTuner(driverState = {}) {
   const audio = createTestAudio(driverState);
   return { ...audio, ...(await renderScreen(<TunerScreen />, { device: audio.device })) };
-}
-
-async function pressControl(role: "button" | "radio", name: string): Promise<void> {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await act(flushPromises);
 }
 
 test("440 Hz with A4 = 442 Hz reads 8 cents flat", async () => {
