@@ -20,7 +20,7 @@ async function createBuddy(musician, displayName: string, instrument: Instrument
 }
 
 /** Moves the "are buddies" rows two days back, below the posts. */
-async function ageBuddyRows({ uid }, buddyCount: number): Promise<void> {
+async function backdateBuddyRows({ uid }, buddyCount: number): Promise<void> {
   await waitUntil(async () => (await listDocumentIds(`users/${uid}/feed`)).length === buddyCount);
   const { docs } = await admin.firestore.collection(`users/${uid}/feed`).get();
   await Promise.all(docs.map(({ ref }) => ref.update({ createdAt: Date.now() - 2 * 24 * 3600 * 1000 })));
@@ -58,7 +58,7 @@ test("the Feed, a post and the report sheet", async ({ createMusician }) => {
   const jonas = await createBuddy(maya, "Jonas Weber", "violin");
   const priya = await createBuddy(maya, "Priya Nair", "cello");
   const aiko = await createBuddy(maya, "Aiko Tanaka", "clarinet");
-  await ageBuddyRows(maya, 3);
+  await backdateBuddyRows(maya, 3);
   await startRun(jonas, "Clair de lune", 1450);
   await seedSession(aiko, { daysAgo: 0, pieceId: await seedPiece(aiko, { title: "Long tones" }) });
   await seedSession(aiko, {

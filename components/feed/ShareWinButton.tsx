@@ -7,17 +7,17 @@ import type { Session } from "@/types/session";
 type ShareWinButtonProps = {
   session: Session;
   /** Closes the summary sheet, and then calls `afterClosed`. */
-  closeThen: (afterClosed: () => void) => void;
+  closeSheet: (afterClosed: () => void) => void;
 };
 
-export function ShareWinButton({ session, closeThen }: ShareWinButtonProps) {
+export function ShareWinButton({ session, closeSheet }: ShareWinButtonProps) {
   return (
     <Button
       variant="secondary"
       icon={Sparkles}
       label="Share a win"
       onPress={() =>
-        closeThen(() => router.push({ pathname: "/posts/new", params: { sessionId: session.id } }))
+        closeSheet(() => router.push({ pathname: "/posts/new", params: { sessionId: session.id } }))
       }
     />
   );

@@ -6,10 +6,10 @@ import { useCachedRecordings } from "@/hooks/recordings/useRecordings";
 import type { Session } from "@/types/session";
 import { formatQuantity } from "@/utils/formatDuration";
 
-type AttachRecordingButtonProps = { session: Session; closeThen: (afterClosed: () => void) => void };
+type AttachRecordingButtonProps = { session: Session; closeSheet: (afterClosed: () => void) => void };
 
 /** An action of the summary sheet. It counts the takes that were recorded during the run. */
-export function AttachRecordingButton({ session, closeThen }: AttachRecordingButtonProps) {
+export function AttachRecordingButton({ session, closeSheet }: AttachRecordingButtonProps) {
   const router = useRouter();
   const attachedCount = useCachedRecordings().filter(({ sessionId }) => sessionId === session.id).length;
   const openPicker = () => router.push({ pathname: "/journal/attach", params: { sessionId: session.id } });
@@ -19,7 +19,7 @@ export function AttachRecordingButton({ session, closeThen }: AttachRecordingBut
       variant="secondary"
       icon={Mic}
       label={attachedCount === 0 ? "Attach recording" : formatQuantity(attachedCount, "recording")}
-      onPress={() => closeThen(openPicker)}
+      onPress={() => closeSheet(openPicker)}
     />
   );
 }

@@ -48,8 +48,8 @@ export function SummarySheet({ sessions, lastSession }: SummarySheetProps) {
       />
       <NoteField control={control} name="note" />
       <Row gap="sm" hasEqualWidths>
-        <ShareWinButton session={lastSession} closeThen={saveAndClose} />
-        <AttachRecordingButton session={lastSession} closeThen={saveAndClose} />
+        <ShareWinButton session={lastSession} closeSheet={saveAndClose} />
+        <AttachRecordingButton session={lastSession} closeSheet={saveAndClose} />
       </Row>
     </Sheet>
   );
