@@ -21,6 +21,11 @@ export function createFeedTriggers(dependencies: FunctionDependencies) {
     await Promise.all([syncAllSessionCards(dependencies, uid), syncPracticingNow(dependencies, uid)]);
   }
 
+  async function hasSessions(uid: string, pieceId: string): Promise<boolean> {
+    const sessions = dependencies.firestore.collection(`users/${uid}/sessions`);
+    return !(await sessions.where("pieceId", "==", pieceId).limit(1).get()).empty;
+  }
+
   return {
     updateFeedsOnPostWrite: onDocumentWritten(
       { document: "posts/{postId}", retry: true },
@@ -70,10 +75,9 @@ export function createFeedTriggers(dependencies: FunctionDependencies) {
         const before = parseOptionalDocument(data?.before, pieceSchema);
         const after = parseOptionalDocument(data?.after, pieceSchema);
         if (getSharedTitle(before) === getSharedTitle(after)) return;
-        // A piece is synced before its first session, so no card mentions a new one.
-        await (before === null
-          ? syncPracticingNow(dependencies, params.uid)
-          : syncSharedActivity(params.uid));
+        // A created piece has sessions only after an undone deletion, or when the phone synced them first.
+        const isUnused = before === null && !(await hasSessions(params.uid, params.pieceId));
+        await (isUnused ? syncPracticingNow(dependencies, params.uid) : syncSharedActivity(params.uid));
       },
     ),
 

@@ -163,6 +163,16 @@ test("turning isShownToOthers off removes the title from an existing card", asyn
   await waitForEntries(author, [{ pieceTitle: null, durationSec: 600 }]);
 });
 
+test("a piece that is synced after its session gives the card its title", async () => {
+  const author = await createTestUser(AUTHOR_OPTIONS);
+  await saveSession(author, { pieceId: "late" });
+  await waitForEntries(author, [{ pieceTitle: null, durationSec: 600 }]);
+
+  await savePiece(author, { id: "late" });
+
+  await waitForEntries(author, [{ pieceTitle: "Partita No. 2", durationSec: 600 }]);
+});
+
 test("sharesActivity empties an existing card while it is off", async () => {
   const { author } = await createAuthorWithCard();
 
