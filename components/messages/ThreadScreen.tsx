@@ -11,6 +11,7 @@ import { StackHeader } from "@/components/ui/StackHeader";
 import { useStores } from "@/context/StoresContext";
 import { getPartnerId } from "@/domain/threads";
 import { useBuddyRelation, useIsBuddyListLoaded } from "@/hooks/buddies/useBuddies";
+import { useBannerSuppression } from "@/hooks/notifications/useBannerSuppression";
 import { useProfile } from "@/hooks/useProfile";
 import type { Thread } from "@/types/thread";
 import { formatGroupName, formatMemberName } from "@/utils/formatThread";
@@ -81,6 +82,7 @@ function GroupThread({ thread }: { thread: Thread }) {
 
 export function ThreadScreen({ threadId }: { threadId: string }) {
   const { uid } = useStores();
+  useBannerSuppression(`/threads/${threadId}`);
 
   function renderScreen(thread: Thread) {
     const partnerId = getPartnerId(thread, uid);

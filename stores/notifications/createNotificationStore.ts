@@ -3,6 +3,7 @@ import { createStore } from "zustand/vanilla";
 import { createDerivedStore, type ReadonlyStore } from "@/stores/readonlyStore";
 import type { StoreContext } from "@/stores/storeContext";
 import type { TimerStore } from "@/stores/timer/createTimerStore";
+import type { Unsubscribe } from "@/types/common";
 import type { NotificationPermission } from "@/types/notification";
 import { logRejection } from "@/utils/logRejection";
 
@@ -21,6 +22,7 @@ export async function createNotificationStore(context: StoreContext & { timer: T
   const readonlyPermission: ReadonlyStore<NotificationPermission> = permission;
   const syncReminders = startReminderSync(context, permission, isTimerRunning);
   const { syncToken, unregisterToken } = startPushTokenSync(context, permission);
+  const suppressedPaths = new Set<string | null>();
 
   // The permission, the date and the token can all change while the app is in the background.
   async function refreshState(): Promise<void> {
@@ -33,7 +35,11 @@ export async function createNotificationStore(context: StoreContext & { timer: T
       if (isForeground) logRejection(refreshState(), "refreshing the notification permission");
     }),
   );
-  context.onDispose(pushGateway.onReceive(() => ({ showsBanner: !isTimerRunning.getState() })));
+  context.onDispose(
+    pushGateway.onReceive((path) => ({
+      showsBanner: !isTimerRunning.getState() && !suppressedPaths.has(path),
+    })),
+  );
 
   return {
     permission: readonlyPermission,
@@ -42,6 +48,12 @@ export async function createNotificationStore(context: StoreContext & { timer: T
     async requestPermission(): Promise<boolean> {
       permission.setState(await pushGateway.requestPermission(), true);
       return permission.getState() === "granted";
+    },
+
+    /** Until the returned function is called, a notification that opens `path` shows no banner. */
+    suppressBanners(path: string): Unsubscribe {
+      suppressedPaths.add(path);
+      return () => void suppressedPaths.delete(path);
     },
 
     unregisterToken,

@@ -1,3 +1,4 @@
+import { router } from "expo-router";
 import { act, fireEvent, screen } from "expo-router/testing-library";
 
 import { createAccount, FakeMonitor } from "@/__tests__/support/app";
@@ -150,4 +151,25 @@ test.each([
   await renderThread({ threads: { subscribeToThread } });
 
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
+describe("a message notification", () => {
+  const thread = createDirectThread();
+
+  test.each([
+    ["the open thread shows no banner", thread.id, false],
+    ["another thread shows a banner", "other", true],
+  ])("for %s", async (_, threadId, showsBanner) => {
+    const { pushGateway } = (await renderThread({ thread })).services.device;
+
+    expect(pushGateway.receiveNotification(`/threads/${threadId}`)).toEqual({ showsBanner });
+  });
+
+  test("shows a banner again once the thread is left", async () => {
+    const { pushGateway } = (await renderThread({ thread })).services.device;
+
+    act(() => router.push("/buddies"));
+
+    expect(pushGateway.receiveNotification(`/threads/${thread.id}`)).toEqual({ showsBanner: true });
+  });
 });
