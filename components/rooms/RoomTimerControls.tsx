@@ -11,7 +11,7 @@ import { Row } from "@/components/ui/Row";
 import { useServices } from "@/context/ServicesContext";
 import { useStores } from "@/context/StoresContext";
 import { useRunControls } from "@/hooks/timer/useRunControls";
-import { useTimerRun, useTimerSetup } from "@/hooks/timer/useTimer";
+import { useTimerPieceId, useTimerRun } from "@/hooks/timer/useTimer";
 import { useAction } from "@/hooks/useAction";
 import { useKeepScreenAwake } from "@/hooks/useKeepScreenAwake";
 
@@ -20,10 +20,10 @@ export function RoomTimerControls() {
   const { haptics } = useServices().device;
   const { timer } = useStores();
   const run = useTimerRun();
-  const setup = useTimerSetup();
+  const pieceId = useTimerPieceId();
   const { pauseRun, resumeRun } = useRunControls();
-  const start = useAction(() => timer.start(), { onSuccess: () => haptics.playLightImpact() });
-  const selectPiece = useAction((pieceId: string | null) => timer.prefillSetup({ pieceId }));
+  const start = useAction(() => timer.start({ pieceId }), { onSuccess: () => haptics.playLightImpact() });
+  const selectPiece = useAction((selectedId: string | null) => timer.prefillSetup({ pieceId: selectedId }));
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   useKeepScreenAwake("room", run?.paused === false);
 
@@ -54,7 +54,7 @@ export function RoomTimerControls() {
       <PiecePickerSheet
         isOpen={isPickerOpen}
         onClose={() => setIsPickerOpen(false)}
-        selectedPieceId={setup.pieceId}
+        selectedPieceId={pieceId}
         onSelect={selectPiece.mutate}
       />
     </>

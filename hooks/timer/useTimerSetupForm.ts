@@ -4,18 +4,16 @@ import { useForm } from "react-hook-form";
 import { useServices } from "@/context/ServicesContext";
 import { useStores } from "@/context/StoresContext";
 import { useAction } from "@/hooks/useAction";
-import { usePiece } from "@/hooks/usePracticeLog";
 import { timerSetupFormSchema } from "@/types/timer";
 
-import { useTimerSetup } from "./useTimer";
+import { useTimerPieceId, useTimerSetup } from "./useTimer";
 
 /** The form follows the stored setup, so accepting a Spark refills it. The piece is stored at once for the Metronome. */
 export function useTimerSetupForm() {
   const { haptics } = useServices().device;
   const { timer } = useStores();
   const setup = useTimerSetup();
-  // The stored piece may have been deleted since the last run, or since a Spark named it.
-  const pieceId = usePiece(setup.pieceId)?.id ?? null;
+  const pieceId = useTimerPieceId();
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(timerSetupFormSchema),
     values: { goal: setup.goal, targetMin: setup.targetMin === null ? null : String(setup.targetMin) },
