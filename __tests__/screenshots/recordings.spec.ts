@@ -137,3 +137,23 @@ test("video recorder and delayed uploads", async ({ musician: { page, uid } }) =
   await page.getByRole("button", { name: "Play Take 1" }).click();
   await captureScreen(page, "journal-offline");
 });
+
+test("a session's recordings in History", async ({ musician }) => {
+  const { page, uid } = musician;
+  await seedJournal(musician);
+  await seedRecording(uid, {
+    title: "After the lesson",
+    sessionId: "session",
+    levels: LEVELS,
+    createdAt: Date.now(),
+  });
+  await page.goto("/history");
+  const sessionCard = page.getByRole("button", { name: /\d recording/ });
+  await expect(sessionCard).toBeVisible();
+  await captureScreen(page, "history-recordings");
+
+  await sessionCard.click();
+  await page.getByRole("button", { name: "Play After the lesson" }).click();
+  await expect(page.getByRole("button", { name: /^Speed/ })).toBeVisible();
+  await captureScreen(page, "history-edit-recordings");
+});
