@@ -1,7 +1,7 @@
 import Lock from "lucide-react-native/icons/lock";
-import { StyleSheet, View } from "react-native";
 
 import { MusicianAvatar } from "@/components/musician/MusicianAvatar";
+import { AvatarStack } from "@/components/ui/AvatarStack";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { Column } from "@/components/ui/Column";
@@ -9,7 +9,6 @@ import { Icon } from "@/components/ui/Icon";
 import { LiveDot } from "@/components/ui/LiveDot";
 import { Row } from "@/components/ui/Row";
 import { Text } from "@/components/ui/Text";
-import { spacing } from "@/constants/designTokens";
 import { isRoomFull, listRoomInstruments } from "@/domain/rooms";
 import { useHiddenUserIds, useIsOnline } from "@/hooks/useConnection";
 import type { RoomSummary } from "@/types/room";
@@ -47,13 +46,11 @@ export function RoomCard({ room, isJoined, isJoining, onEnter }: RoomCardProps) 
       </Column>
       <Row gap="sm">
         {participants.length > 0 && (
-          <Row aria-hidden>
-            {participants.slice(0, MAX_AVATAR_COUNT).map((participant, index) => (
-              <View key={participant.id} style={index > 0 && styles.overlapping}>
-                <MusicianAvatar profile={participant} size="xs" />
-              </View>
+          <AvatarStack>
+            {participants.slice(0, MAX_AVATAR_COUNT).map((participant) => (
+              <MusicianAvatar key={participant.id} profile={participant} size="xs" />
             ))}
-          </Row>
+          </AvatarStack>
         )}
         <Text variant="caption" tone="muted" numberOfLines={2} isFlexible>
           {participants.length === 0
@@ -74,7 +71,3 @@ export function RoomCard({ room, isJoined, isJoining, onEnter }: RoomCardProps) 
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  overlapping: { marginLeft: -spacing.sm },
-});

@@ -2,6 +2,7 @@ import Flame from "lucide-react-native/icons/flame";
 import Hourglass from "lucide-react-native/icons/hourglass";
 import RotateCcw from "lucide-react-native/icons/rotate-ccw";
 
+import { MusicianAvatar } from "@/components/musician/MusicianAvatar";
 import { AvatarStack } from "@/components/ui/AvatarStack";
 import { Card } from "@/components/ui/Card";
 import { Column } from "@/components/ui/Column";
@@ -11,7 +12,6 @@ import { Text } from "@/components/ui/Text";
 import { getDaySec } from "@/domain/practiceTotals";
 import { isPracticedDay } from "@/domain/streak";
 import type { PartnerStreak } from "@/hooks/sharedStreaks/useSharedStreaks";
-import { useAvatarSource } from "@/hooks/useAvatarSource";
 import { useOwnProfile, usePracticeTotals } from "@/hooks/usePracticeLog";
 import { useToday } from "@/hooks/useToday";
 import { formatCount, formatQuantity } from "@/utils/formatDuration";
@@ -21,10 +21,7 @@ import { getFirstName, joinDetails } from "@/utils/labels";
 export function StreakSummary({ streak, partner, onPress }: PartnerStreak & { onPress: () => void }) {
   const ownProfile = useOwnProfile();
   const today = useToday();
-  const people = [
-    { id: ownProfile.id, name: ownProfile.displayName, source: useAvatarSource(ownProfile) },
-    { id: partner.id, name: partner.displayName, source: useAvatarSource(partner) },
-  ];
+
   // The user's own practice comes from the phone, so it shows before the session has synced.
   const hasPracticed = isPracticedDay(getDaySec(usePracticeTotals(), today));
   const hasPartnerPracticed = streak.practicedDates[partner.id]?.includes(today) ?? false;
@@ -40,7 +37,10 @@ export function StreakSummary({ streak, partner, onPress }: PartnerStreak & { on
       onPress={onPress}
     >
       <Row gap="md">
-        <AvatarStack people={people} />
+        <AvatarStack>
+          <MusicianAvatar profile={ownProfile} size="xs" />
+          <MusicianAvatar profile={partner} size="xs" />
+        </AvatarStack>
         <Column gap="xxs" isFlexible>
           <Text variant="bodyStrong" numberOfLines={1}>
             {title}

@@ -1,36 +1,20 @@
+import { Children, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { Avatar, type AvatarProps } from "@/components/ui/Avatar";
 import { Row } from "@/components/ui/Row";
-import { Text } from "@/components/ui/Text";
-import { spacing, type AvatarSize } from "@/constants/designTokens";
+import { spacing } from "@/constants/designTokens";
 
-type AvatarStackProps = {
-  people: readonly Pick<AvatarProps, "id" | "name" | "source">[];
-  size?: AvatarSize;
-  maxCount?: number;
-};
-
-export function AvatarStack({ people, size = "xs", maxCount = 4 }: AvatarStackProps) {
-  const overflowCount = people.length - maxCount;
-
+/** Overlaps its children, which are avatars of the size "xs". */
+export function AvatarStack({ children }: { children: ReactNode }) {
   return (
     <Row aria-hidden>
-      {people.slice(0, maxCount).map(({ id, name, source }, index) => (
-        <View key={id} style={index > 0 && styles.overlapping}>
-          <Avatar id={id} name={name} source={source} size={size} />
-        </View>
+      {Children.map(children, (avatar, index) => (
+        <View style={index > 0 && styles.overlapping}>{avatar}</View>
       ))}
-      {overflowCount > 0 && (
-        <Text variant="captionStrong" tone="muted" style={styles.overflow}>
-          +{overflowCount}
-        </Text>
-      )}
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
   overlapping: { marginLeft: -spacing.sm },
-  overflow: { marginLeft: spacing.xs },
 });
