@@ -5,7 +5,9 @@ import { PressableScale } from "@/components/ui/PressableScale";
 import { Row } from "@/components/ui/Row";
 import { Text } from "@/components/ui/Text";
 import { borderWidths, colors, controlSizes, radii, spacing } from "@/constants/designTokens";
-import { openRoom, useJoinedRoom } from "@/hooks/rooms/useRoom";
+import { useJoinedRoom } from "@/hooks/rooms/useRoom";
+
+import { openRoom } from "./roomRoute";
 
 /** Names the room that the user is in, and opens it. */
 export function RoomChip() {

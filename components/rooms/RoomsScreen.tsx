@@ -14,7 +14,7 @@ import { SkeletonRows } from "@/components/ui/SkeletonRows";
 import { TabHeader } from "@/components/ui/TabHeader";
 import { Text } from "@/components/ui/Text";
 import { controlSizes } from "@/constants/designTokens";
-import { openRoom, useJoinedRoom } from "@/hooks/rooms/useRoom";
+import { useJoinedRoom } from "@/hooks/rooms/useRoom";
 import { useJoinRoom } from "@/hooks/rooms/useRoomActions";
 import { useRoomList } from "@/hooks/rooms/useRoomList";
 import { useIsOnline } from "@/hooks/useConnection";
@@ -24,6 +24,7 @@ import { getUserMessage } from "@/utils/userMessages";
 
 import { RoomCard } from "./RoomCard";
 import { RoomFormSheet } from "./RoomFormSheet";
+import { openRoom } from "./roomRoute";
 
 const FILTER_OPTIONS = [
   { value: "all", label: "All rooms" },

@@ -1,4 +1,4 @@
-import { router, usePathname } from "expo-router";
+import { usePathname } from "expo-router";
 import { useEffect } from "react";
 import { useStore } from "zustand";
 
@@ -7,10 +7,6 @@ import { useToast } from "@/context/ToastContext";
 import type { RoomState } from "@/stores/rooms/createRoomStore";
 import type { RoomReference } from "@/types/room";
 import { formatRoomExit } from "@/utils/formatRoom";
-
-export function openRoom(roomId: string): void {
-  router.push(`/rooms/${roomId}`);
-}
 
 export function useRoomState(): RoomState {
   return useStore(useStores().room);
