@@ -5,6 +5,7 @@ import { removeStorageEntries } from "@/stores/persistedStore";
 import type { ReadonlyStore } from "@/stores/readonlyStore";
 import type { Services } from "@/stores/services";
 import type { StoreContext } from "@/stores/storeContext";
+import { logRejection } from "@/utils/logRejection";
 
 /** Deletes the account and signs out. The auth store then sees `isDeleted` and calls `deleteLocalUserData`. */
 export function createAccountDeletion({ services: { api }, connection, onDispose }: StoreContext) {
@@ -21,7 +22,7 @@ export function createAccountDeletion({ services: { api }, connection, onDispose
   // The account listener also confirms the deletion: it can precede the response, and the response can be lost.
   onDispose(
     connection.subscribe(({ isAccountInactive }) => {
-      if (isRequested && isAccountInactive) void completeDeletion();
+      if (isRequested && isAccountInactive) logRejection(completeDeletion(), "completeDeletion");
     }),
   );
 
