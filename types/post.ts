@@ -46,7 +46,6 @@ export const sessionCardSchema = z.object({
   /** Empty while the date has no sessions or `sharesActivity` is off. Nobody can read an empty card. */
   entries: z.array(sessionCardEntrySchema),
 });
-export type SessionCard = z.infer<typeof sessionCardSchema>;
 
 /** posts/{id}, where `id` starts with the author's uid. */
 export const postSchema = z.discriminatedUnion("kind", [winSchema, sessionCardSchema]);

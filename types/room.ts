@@ -65,7 +65,7 @@ export const storedRoomStateSchema = z.object({
   pendingLeaveRoomId: idSchema.nullable(),
 });
 
-export const roomDetailsSchema = z.object({
+const roomDetailsSchema = z.object({
   name: createTextSchema({ min: 3, max: MAX_ROOM_NAME_LENGTH }),
   topic: createOptionalTextSchema(MAX_ROOM_TOPIC_LENGTH),
 });

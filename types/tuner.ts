@@ -6,7 +6,7 @@ export const MAX_REFERENCE_HZ = 466;
 export const MIN_DRONE_MIDI_NOTE = 36;
 export const MAX_DRONE_MIDI_NOTE = 95;
 
-export const TRANSPOSITIONS = ["concert", "bFlat", "eFlat", "f", "a"] as const;
+const TRANSPOSITIONS = ["concert", "bFlat", "eFlat", "f", "a"] as const;
 export type Transposition = (typeof TRANSPOSITIONS)[number];
 
 export const tunerSettingsSchema = z.object({

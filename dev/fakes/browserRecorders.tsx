@@ -11,11 +11,7 @@ import {
 import { toLevel } from "@/domain/waveform";
 import { MAX_RECORDING_SEC, type RecordingKind } from "@/types/recording";
 
-const MUSIC_CONSTRAINTS = { autoGainControl: false, echoCancellation: false, noiseSuppression: false };
-
-function closeStream(stream: MediaStream): void {
-  for (const track of stream.getTracks()) track.stop();
-}
+import { closeStream, MUSIC_CONSTRAINTS } from "./mediaStream";
 
 async function recordStream(
   kind: RecordingKind,

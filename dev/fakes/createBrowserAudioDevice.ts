@@ -8,20 +8,15 @@ import { createAudioSession } from "@/device/audio/audioSession";
 import type { AudioDevice } from "@/device/audio/createAudioDevice";
 import { INT16_FULL_SCALE } from "@/domain/audio/pcm";
 
+import { closeStream, MUSIC_CONSTRAINTS } from "./mediaStream";
+
 /** About 90 ms, close to the phone's 100 ms buffers. */
 const MICROPHONE_BUFFER_LENGTH = 4096;
-const MICROPHONE_CONSTRAINTS = {
-  audio: { autoGainControl: false, echoCancellation: false, noiseSuppression: false },
-};
-
-function stopTracks(stream: MediaStream): void {
-  stream.getTracks().forEach((track) => track.stop());
-}
 
 /** A browser asks for the permission only when a stream is opened. */
 async function requestMicrophonePermission(): Promise<MicrophonePermission> {
   try {
-    stopTracks(await navigator.mediaDevices.getUserMedia(MICROPHONE_CONSTRAINTS));
+    closeStream(await navigator.mediaDevices.getUserMedia({ audio: MUSIC_CONSTRAINTS }));
     return "granted";
   } catch (error) {
     if (error instanceof DOMException && error.name === "NotAllowedError") return "denied";
@@ -30,7 +25,7 @@ async function requestMicrophonePermission(): Promise<MicrophonePermission> {
 }
 
 async function openMicrophone(onBuffer: (buffer: MicrophoneBuffer) => void): Promise<() => void> {
-  const stream = await navigator.mediaDevices.getUserMedia(MICROPHONE_CONSTRAINTS);
+  const stream = await navigator.mediaDevices.getUserMedia({ audio: MUSIC_CONSTRAINTS });
   const context = new AudioContext();
   const processor = context.createScriptProcessor(MICROPHONE_BUFFER_LENGTH, 1, 1);
   processor.onaudioprocess = ({ inputBuffer }) =>
@@ -39,7 +34,7 @@ async function openMicrophone(onBuffer: (buffer: MicrophoneBuffer) => void): Pro
 
   return () => {
     processor.onaudioprocess = null;
-    stopTracks(stream);
+    closeStream(stream);
     void context.close();
   };
 }

@@ -10,7 +10,7 @@ import { runProcess } from "./childProcesses";
 import { type RequestHandler, startHttpServer } from "./httpServer";
 import type { ShutdownStack } from "./ShutdownStack";
 
-export const DEV_PROJECT_DIRECTORY = path.join(ROOT_DIRECTORY, "dev");
+const DEV_PROJECT_DIRECTORY = path.join(ROOT_DIRECTORY, "dev");
 
 const CONTENT_TYPES: Record<string, string> = {
   ".css": "text/css",
