@@ -3,16 +3,11 @@ import { getYear } from "@/domain/period";
 import type { LocalDate } from "@/types/common";
 
 import { formatDate } from "./formatDate";
-import { formatQuantity, toWholeMinutes } from "./formatDuration";
+import { formatMinutes } from "./formatDuration";
 import { joinDetails } from "./labels";
 
 function getYearOption(date: LocalDate, today: LocalDate): "numeric" | undefined {
   return getYear(date) === getYear(today) ? undefined : "numeric";
-}
-
-/** "186 minutes" */
-export function formatMinutes(durationSec: number): string {
-  return formatQuantity(toWholeMinutes(durationSec), "minute");
 }
 
 /** "Wed, Jan 6 · 66 minutes" */

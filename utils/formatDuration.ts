@@ -17,6 +17,11 @@ export function formatQuantity(count: number, singular: string, plural = `${sing
   return `${formatCount(count)} ${count === 1 ? singular : plural}`;
 }
 
+/** "186 minutes" */
+export function formatMinutes(durationSec: number): string {
+  return formatQuantity(toWholeMinutes(durationSec), "minute");
+}
+
 /** "45 min", "2 h" or "6 h 20 min" */
 export function formatDuration(durationSec: number): string {
   const totalMinutes = toWholeMinutes(durationSec);

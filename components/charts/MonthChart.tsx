@@ -3,7 +3,8 @@ import { secondsInMinute } from "date-fns/constants";
 import { type GetDaySec, getMonthStart, listMonthDates, sumDaysSec } from "@/domain/period";
 import { useChartPager } from "@/hooks/charts/useChartPager";
 import type { LocalDate } from "@/types/common";
-import { formatDayTotal, formatMinutes, formatMonth } from "@/utils/formatChart";
+import { formatDayTotal, formatMonth } from "@/utils/formatChart";
+import { formatMinutes } from "@/utils/formatDuration";
 
 import { ChartCard } from "./ChartCard";
 import { GoalLegend } from "./GoalLegend";

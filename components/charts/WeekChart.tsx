@@ -2,8 +2,9 @@ import { addDaysToDate, DAYS_PER_WEEK, listDates } from "@/domain/calendar";
 import { type GetDaySec, sumDaysSec } from "@/domain/period";
 import { useChartPager } from "@/hooks/charts/useChartPager";
 import type { LocalDate } from "@/types/common";
-import { formatDayTotal, formatMinutes, formatWeek } from "@/utils/formatChart";
+import { formatDayTotal, formatWeek } from "@/utils/formatChart";
 import { formatDate } from "@/utils/formatDate";
+import { formatMinutes } from "@/utils/formatDuration";
 
 import { BarChart } from "./BarChart";
 import { ChartCard } from "./ChartCard";

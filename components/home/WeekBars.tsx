@@ -8,7 +8,7 @@ import { colors, radii, spacing } from "@/constants/designTokens";
 import { sumDurationSec } from "@/domain/practiceSummary";
 import type { LocalDate } from "@/types/common";
 import { formatDate } from "@/utils/formatDate";
-import { formatQuantity, toWholeMinutes } from "@/utils/formatDuration";
+import { formatMinutes, toWholeMinutes } from "@/utils/formatDuration";
 
 const MIN_BAR_HEIGHT = spacing.sm;
 const MAX_BAR_HEIGHT = spacing.huge;
@@ -16,7 +16,7 @@ const MAX_BAR_HEIGHT = spacing.huge;
 type WeekDay = { date: LocalDate; durationSec: number };
 
 function describeWeek(days: WeekDay[]): string {
-  const total = formatQuantity(toWholeMinutes(sumDurationSec(days)), "minute");
+  const total = formatMinutes(sumDurationSec(days));
   const practicedDays = days
     .filter((day) => day.durationSec > 0)
     .map((day) => `${formatDate(day.date, { weekday: "long" })} ${toWholeMinutes(day.durationSec)}`);

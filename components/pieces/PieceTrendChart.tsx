@@ -5,8 +5,9 @@ import { ChartCard } from "@/components/charts/ChartCard";
 import type { WeekTotal } from "@/domain/pieceTrend";
 import { sumDurationSec } from "@/domain/practiceSummary";
 import type { LocalDate } from "@/types/common";
-import { formatMinutes, formatWeek } from "@/utils/formatChart";
+import { formatWeek } from "@/utils/formatChart";
 import { formatDate } from "@/utils/formatDate";
+import { formatMinutes } from "@/utils/formatDuration";
 import { joinDetails } from "@/utils/labels";
 
 export function PieceTrendChart({ weeks, today }: { weeks: WeekTotal[]; today: LocalDate }) {

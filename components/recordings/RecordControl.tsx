@@ -11,7 +11,7 @@ import { Text } from "@/components/ui/Text";
 import type { Recorder } from "@/device/recording/recorder";
 import type { RecorderControls } from "@/hooks/recordings/useRecorder";
 import { MAX_RECORDING_SEC, type RecordingKind } from "@/types/recording";
-import { formatQuantity, toWholeMinutes } from "@/utils/formatDuration";
+import { formatMinutes, formatQuantity } from "@/utils/formatDuration";
 
 const COUNTDOWN_SEC = 30;
 
@@ -30,7 +30,7 @@ export function RecordControl({ kind, controls, recorder }: RecordControlProps) 
     const remainingSec = Math.max(0, Math.ceil(maxSec - durationSec));
     return remainingSec > COUNTDOWN_SEC ? "Recording" : `${formatQuantity(remainingSec, "second")} left`;
   });
-  const idleCaption = isSaving ? "Saving…" : `Up to ${formatQuantity(toWholeMinutes(maxSec), "minute")}`;
+  const idleCaption = isSaving ? "Saving…" : `Up to ${formatMinutes(maxSec)}`;
   const startIcon = kind === "video" ? Video : Mic;
 
   return (

@@ -7,14 +7,13 @@ import { Text } from "@/components/ui/Text";
 import { sumDurationSec } from "@/domain/practiceSummary";
 import { usePieces } from "@/hooks/usePracticeLog";
 import type { Session } from "@/types/session";
-import { formatDuration, formatQuantity, toWholeMinutes } from "@/utils/formatDuration";
+import { formatDuration, formatMinutes } from "@/utils/formatDuration";
 import { joinDetails, NO_PIECE_TITLE } from "@/utils/labels";
 
 export function SummaryHeading({ sessions }: { sessions: Session[] }) {
   const pieces = usePieces();
   const totalSec = sumDurationSec(sessions);
-  const total =
-    totalSec < secondsInHour ? formatQuantity(toWholeMinutes(totalSec), "minute") : formatDuration(totalSec);
+  const total = totalSec < secondsInHour ? formatMinutes(totalSec) : formatDuration(totalSec);
 
   return (
     <Column gap="xs" align="center">
