@@ -12,7 +12,7 @@ import { usePiece, useSettings } from "@/hooks/usePracticeLog";
 import type { Session } from "@/types/session";
 import { formatTime } from "@/utils/formatDate";
 import { formatDuration, formatQuantity } from "@/utils/formatDuration";
-import { joinDetails } from "@/utils/labels";
+import { joinDetails, NO_PIECE_TITLE } from "@/utils/labels";
 
 type HistoryEntryProps = {
   session: Session;
@@ -41,7 +41,7 @@ export function HistoryEntry({ session, showsPiece, onPress }: HistoryEntryProps
       <Column gap="xxs">
         <Row gap="md" align="baseline">
           <Text variant={showsPiece ? "pieceName" : "bodyStrong"} numberOfLines={2} isFlexible>
-            {showsPiece ? (piece?.title ?? "Practice") : start}
+            {showsPiece ? (piece?.title ?? NO_PIECE_TITLE) : start}
           </Text>
           <Text variant="bodyStrong" tone="accent">
             {formatDuration(session.durationSec)}

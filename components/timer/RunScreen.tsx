@@ -45,7 +45,7 @@ export function RunScreen({ run }: { run: TimerRun }) {
 
   return (
     <Screen header={header}>
-      <Column gap="sm" justify="around" style={styles.content}>
+      <Column gap="md" justify="around" style={styles.content}>
         <Column gap="xxs">
           <Text role="heading" variant="subtitle" align="center" numberOfLines={2}>
             {piece?.title ?? NO_PIECE_TITLE}
