@@ -111,7 +111,7 @@ test("after an offline sign-out, an unsynced change reaches only its own user", 
   await page.goto("/settings");
   await expect(page.getByText(musician.email)).toBeVisible();
   await page.context().setOffline(true);
-  await expect(page.getByText("You’re offline")).toBeVisible();
+  await expect(page.getByText("You’re offline").filter({ visible: true })).toBeVisible();
   await page.getByRole("button", { name: "Increase daily goal" }).click();
   await signOut(page);
   await page.context().setOffline(false);

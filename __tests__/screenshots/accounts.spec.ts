@@ -128,6 +128,6 @@ test("Passkeys and the time zone offer", async ({ page }) => {
   await captureScreen(page, "passkeys");
 
   await page.context().setOffline(true);
-  await expect(page.getByText("You’re offline")).toBeVisible();
+  await expect(page.getByRole("heading", { name: "You’re offline" })).toBeVisible();
   await captureScreen(page, "passkeys-offline");
 });

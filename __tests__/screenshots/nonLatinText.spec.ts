@@ -18,7 +18,7 @@ const RUSSIAN = { name: "Александра Преображенская", tex
 
 async function captureRoute(page: Page, route: string, expectedText: string, name: string): Promise<void> {
   await page.goto(route);
-  await expect(page.getByText(expectedText).first()).toBeVisible();
+  await expect(page.getByText(expectedText).filter({ visible: true }).first()).toBeVisible();
   await captureScreen(page, `non-latin-${name}`);
 }
 
