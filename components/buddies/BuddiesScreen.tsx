@@ -57,8 +57,16 @@ export function BuddiesScreen() {
   const isOnline = useIsOnline();
 
   function renderEmptyState() {
-    if (!isLoaded) return <EmptyState icon={WifiOff} message="Your buddies appear once you’re connected." />;
-    if (searchText !== "") return <EmptyState icon={SearchX} message="No buddy has that name." />;
+    if (!isLoaded)
+      return (
+        <EmptyState
+          icon={WifiOff}
+          title="You’re offline"
+          message="Your buddies appear once you’re connected."
+        />
+      );
+    if (searchText !== "")
+      return <EmptyState icon={SearchX} title="No buddies found" message="No buddy has that name." />;
     return (
       <EmptyState
         icon={Users}

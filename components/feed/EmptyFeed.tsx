@@ -19,6 +19,10 @@ export function EmptyFeed() {
       message="Your buddies’ practice and wins will show here."
     />
   ) : (
-    <EmptyState icon={WifiOff} message="Your feed will load when you’re back online." />
+    <EmptyState
+      icon={WifiOff}
+      title="You’re offline"
+      message="Your feed will load when you’re back online."
+    />
   );
 }

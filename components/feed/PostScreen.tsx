@@ -38,7 +38,13 @@ export function PostScreen({ postId }: { postId: string }) {
       );
     }
     if (!isOnline)
-      return <EmptyState icon={WifiOff} message="This post will load when you’re back online." />;
+      return (
+        <EmptyState
+          icon={WifiOff}
+          title="You’re offline"
+          message="This post will load when you’re back online."
+        />
+      );
     if (error) return <ErrorState message={getUserMessage(error)} onRetry={retry} />;
     return <SkeletonRows count={1} bodyHeight={controlSizes.multilineField} />;
   }

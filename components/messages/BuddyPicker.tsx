@@ -26,7 +26,8 @@ export function BuddyPicker({ renderBuddy }: { renderBuddy: (profile: Profile) =
 
   function renderEmptyState() {
     if (!isLoaded) return <OfflineState />;
-    if (isSearching) return <EmptyState icon={SearchX} message="No buddy has that name." />;
+    if (isSearching)
+      return <EmptyState icon={SearchX} title="No buddies found" message="No buddy has that name." />;
     return (
       <EmptyState
         icon={Users}

@@ -55,7 +55,11 @@ export function AttachRecordingScreen({ sessionId }: { sessionId: string | null 
           />
         )}
         emptyState={
-          <EmptyState icon={AudioLines} message="Record a take now to keep it with this session." />
+          <EmptyState
+            icon={AudioLines}
+            title="No recordings yet"
+            message="Record a take now to keep it with this session."
+          />
         }
       />
     </Screen>

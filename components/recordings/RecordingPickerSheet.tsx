@@ -68,7 +68,11 @@ export function RecordingPickerSheet({
         getKey={(recording) => recording.id}
         renderItem={renderRecording}
         emptyState={
-          <EmptyState icon={AudioLines} message="Takes from your Recording Journal will appear here." />
+          <EmptyState
+            icon={AudioLines}
+            title="No recordings yet"
+            message="Takes from your Recording Journal will appear here."
+          />
         }
       />
     </Sheet>

@@ -52,7 +52,13 @@ export function SessionPickerSheet({
             onPress={() => onSelect(session)}
           />
         )}
-        emptyState={<EmptyState icon={Timer} message="Your sessions of the last 90 days will appear here." />}
+        emptyState={
+          <EmptyState
+            icon={Timer}
+            title="No recent sessions"
+            message="Your sessions of the last 90 days will appear here."
+          />
+        }
       />
     </Sheet>
   );

@@ -74,7 +74,11 @@ export function ChatHistory({ roomId, entries, isLoading, isReadOnly, onResend, 
         hasGaps={false}
         scrollAnchor="end"
         emptyState={
-          <EmptyState icon={MessageCircle} message="No messages yet. The chat lasts as long as the room." />
+          <EmptyState
+            icon={MessageCircle}
+            title="All quiet"
+            message="No messages yet. The chat lasts as long as the room."
+          />
         }
       />
       <ReportSheet target={reportTarget} onClose={() => setReportTarget(null)} />

@@ -24,7 +24,13 @@ function TileSkeleton() {
 /** Takes the place of the participants until their first snapshot. */
 export function RoomPlaceholder({ isLoading }: { isLoading: boolean }) {
   if (!isLoading)
-    return <EmptyState icon={UsersRound} message="Everyone appears here once you’re connected." />;
+    return (
+      <EmptyState
+        icon={UsersRound}
+        title="Waiting for a connection"
+        message="Everyone appears here once you’re connected."
+      />
+    );
 
   return (
     <Column accessible role="progressbar" aria-label="Loading the room" isFlexible style={styles.clipped}>
