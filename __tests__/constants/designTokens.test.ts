@@ -11,7 +11,6 @@ const DARK_FILL_NAMES = [
   "sheet",
   "raised",
   "accentFill",
-  "accentFillPressed",
   "dangerFill",
   "ownBubble",
   "otherBubble",
