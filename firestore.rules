@@ -434,7 +434,7 @@ service cloud.firestore {
           && data.get('isMuted', false) is bool;
       }
 
-      allow get: if isOwner(uid);
+      allow read: if isOwner(uid);
       allow create, update: if isOwner(uid) && canReadThread(getThread(threadId))
         && isValidReadReceipt(request.resource.data);
     }

@@ -1,4 +1,13 @@
-import { collection, doc, type Firestore, limit, orderBy, query, where } from "firebase/firestore";
+import {
+  collection,
+  doc,
+  documentId,
+  type Firestore,
+  limit,
+  orderBy,
+  query,
+  where,
+} from "firebase/firestore";
 
 import type { Unsubscribe } from "@/types/common";
 import type { Observer } from "@/types/observer";
@@ -11,21 +20,26 @@ import {
   threadSchema,
 } from "@/types/thread";
 
-import { subscribeToDocument, subscribeToQuery } from "./documents";
+import { subscribeToQuery } from "./documents";
 
 export function getReceiptReference(firestore: Firestore, uid: string, threadId: string) {
   return doc(firestore, "users", uid, "threadReadReceipts", threadId);
 }
 
+/**
+ * A query, not a document listener: the SDK re-dates a missing document at each snapshot, and on the emulator
+ * that can outdate the first receipt, which is written while the thread's listeners attach.
+ */
 export function subscribeToReceipt(
   firestore: Firestore,
   uid: string,
   threadId: string,
   observer: Observer<ReadReceipt>,
 ): Unsubscribe {
-  return subscribeToDocument(getReceiptReference(firestore, uid, threadId), readReceiptSchema, {
+  const receipts = getReceiptReference(firestore, uid, threadId).parent;
+  return subscribeToQuery(query(receipts, where(documentId(), "==", threadId)), readReceiptSchema, {
     ...observer,
-    onValue: (receipt) => observer.onValue(receipt ?? EMPTY_READ_RECEIPT),
+    onValue: ([receipt]) => observer.onValue(receipt ?? EMPTY_READ_RECEIPT),
   });
 }
 

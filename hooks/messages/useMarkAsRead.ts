@@ -14,12 +14,14 @@ export function useMarkAsRead(threadId: string, latestSentAt: number): void {
   const isFocused = useIsFocused();
   const isOnline = useIsOnline();
   const [isForeground, setIsForeground] = useState(true);
-  // A failure needs no toast: the thread stays unread, and the next visit or reconnect writes again.
-  const { mutate: saveReadTime } = useMutation({
+  // A failure needs no toast: the thread stays unread, and the next visit writes again.
+  const { mutate: saveReadTime, variables: attemptedReadAt } = useMutation({
     mutationFn: (lastReadAt: number) => api.threads.updateReceipt(threadId, { lastReadAt }),
   });
-  const isDue =
-    isFocused && isForeground && isOnline && receipt !== undefined && latestSentAt > receipt.lastReadAt;
+  // A refused write reverts the receipt, so without attemptedReadAt it would repeat forever.
+  const isUnread =
+    receipt !== undefined && latestSentAt > receipt.lastReadAt && latestSentAt !== attemptedReadAt;
+  const isDue = isUnread && isFocused && isForeground && isOnline;
 
   useEffect(() => device.appState.subscribe(setIsForeground), [device]);
 
