@@ -22,7 +22,7 @@ export const reportFormSchema = z.object({
   details: createOptionalTextSchema(MAX_REPORT_DETAILS_LENGTH),
 });
 
-const reportInputSchema = reportFormSchema.extend({ target: reportTargetSchema });
+export const reportInputSchema = reportFormSchema.extend({ target: reportTargetSchema });
 export type ReportInput = z.infer<typeof reportInputSchema>;
 
 /** reports/{id}. No client can read it. */

@@ -6,6 +6,8 @@ import { useToast } from "@/context/ToastContext";
 import { useAction } from "@/hooks/useAction";
 import { reportFormSchema, type ReportTarget } from "@/types/report";
 
+export const REPORT_MUTATION_KEY = ["createReport"];
+
 export function useReportForm(target: ReportTarget, onSent: () => void) {
   const { api } = useServices();
   const showToast = useToast();
@@ -14,6 +16,7 @@ export function useReportForm(target: ReportTarget, onSent: () => void) {
     defaultValues: { details: null },
   });
   const send = useAction(api.reports.createReport, {
+    mutationKey: REPORT_MUTATION_KEY,
     onSuccess() {
       showToast("Thank you. A moderator will take a look.");
       onSent();
